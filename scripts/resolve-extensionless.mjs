@@ -1,0 +1,5 @@
+export function resolve(specifier, context, nextResolve) {
+  return nextResolve(specifier, context).catch(() =>
+    nextResolve(`${specifier}.js`, context),
+  );
+}
