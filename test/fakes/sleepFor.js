@@ -1,0 +1,3 @@
+export function sleepFor(durationMs) {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
