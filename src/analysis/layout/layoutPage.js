@@ -1,46 +1,49 @@
-function createLine({ text, frame, confidence }, blockIndex) {
-  const { left, top, width, height } = frame ?? {
-    left: 0,
-    top: 0,
-    width: 0,
-    height: 0,
-  };
+import { createBlocks } from './blocks';
+import { mergeCutOffEdges } from './cutOffEdges';
+import { createParagraphs } from './paragraphs';
+import { splitRegions } from './regions';
+import { groupRows } from './rows';
+import { createUprightLines } from './uprightLines';
+
+/**
+ * A recognised line in upright coordinates, whose origin is arbitrary.
+ *
+ * @typedef {object} PageLine
+ * @property {string} text
+ * @property {number} left
+ * @property {number} top
+ * @property {number} right
+ * @property {number} bottom
+ * @property {number} [confidence] Undefined on iOS.
+ * @property {Edge[]} cutOffEdges The sides at which the line runs into an edge of the photo.
+ * @property {number} blockIndex The index of the recogniser's block.
+ *
+ * @typedef {'left' | 'top' | 'right' | 'bottom'} Edge A side of the upright page.
+ *
+ * @typedef {object} PageLayout
+ * @property {string} text In reading order, with a blank line between paragraphs and table rows.
+ * @property {PageLine[]} lines In reading order.
+ * @property {PageLine[][]} rows The same lines in visual rows across the whole page, top to bottom
+ *   and each left to right.
+ * @property {Edge[]} cutOffEdges The union over all lines.
+ */
+
+/**
+ * Puts the recogniser's blocks in the order in which a person reads them.
+ *
+ * @param {TextBlock[]} blocks
+ * @param {{width: number, height: number}} [imageSize] Given for camera photos only. Without it no
+ *   line is cut off.
+ * @returns {PageLayout}
+ */
+export function layoutPage(blocks, imageSize) {
+  const rows = groupRows(createUprightLines(blocks, imageSize));
+  const paragraphs = createParagraphs(splitRegions(createBlocks(rows)));
+  const lines = paragraphs.flatMap(paragraph => paragraph.lines);
   return {
-    text,
-    left,
-    top,
-    right: left + width,
-    bottom: top + height,
-    confidence,
-    cutOffEdges: [],
-    blockIndex,
+    text: paragraphs.map(paragraph => paragraph.text).join('\n\n'),
+    lines,
+    rows,
+    cutOffEdges: mergeCutOffEdges(lines),
   };
-}
-
-function groupRows(lines) {
-  const rows = [];
-  for (const line of [...lines].sort(
-    (a, b) => a.top + a.bottom - b.top - b.bottom,
-  )) {
-    const row = rows[rows.length - 1];
-    if (row && (line.top + line.bottom) / 2 < row[0].bottom) {
-      row.push(line);
-    } else {
-      rows.push([line]);
-    }
-  }
-  return rows.map(row => row.sort((a, b) => a.left - b.left));
-}
-
-/** Puts the recogniser's blocks in reading order. */
-export function layoutPage(blocks) {
-  const rows = groupRows(
-    blocks.flatMap((block, blockIndex) =>
-      block.lines.map(line => createLine(line, blockIndex)),
-    ),
-  );
-  const text = rows
-    .map(row => row.map(line => line.text).join(' '))
-    .join('\n\n');
-  return { text, lines: rows.flat(), rows, cutOffEdges: [] };
 }
