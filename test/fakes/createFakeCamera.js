@@ -12,6 +12,7 @@ export function createFakeCamera(
   const capturedPaths = [];
   let permissionRequestCount = 0;
   let isTorchLit = false;
+  let createPhotoFile = async () => ({});
 
   const Preview = ({
     ref,
@@ -28,7 +29,8 @@ export function createFakeCamera(
         if (!isActive) {
           throw new Error('capturePhoto requires isActive to be true');
         }
-        const path = fileSystem.writeTemporaryFile('capture.jpg');
+        const file = await createPhotoFile();
+        const path = fileSystem.writeTemporaryFile('capture.jpg', file);
         capturedPaths.push(path);
         return path;
       },
@@ -77,6 +79,10 @@ export function createFakeCamera(
     },
     setHasDevice(isPresent) {
       device.hasDevice = isPresent;
+    },
+    /** `createFile` resolves each capture's `{content, size}`, or rejects to fail the capture. */
+    setPhotoSource(createFile) {
+      createPhotoFile = createFile;
     },
     emitFrameQuality: frames.emit,
     emitError: errors.emit,

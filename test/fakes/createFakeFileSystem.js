@@ -106,5 +106,12 @@ export function createFakeFileSystem({ entries = new Map() } = {}) {
     },
   };
 
-  return { adapter, readFile, writeFile, writeTemporaryFile, listPaths };
+  return {
+    adapter,
+    isFile,
+    readFile,
+    writeFile,
+    writeTemporaryFile,
+    listPaths,
+  };
 }

@@ -56,9 +56,13 @@ export function createFakeSpeechEngine(
   let activeRequest = null;
   let timers = [];
 
-  function endUtterance() {
+  function cancelScheduledEvents() {
     timers.forEach(timer => clearTimeout(timer));
     timers = [];
+  }
+
+  function endUtterance() {
+    cancelScheduledEvents();
     activeRequest = null;
   }
 
@@ -139,6 +143,7 @@ export function createFakeSpeechEngine(
     synthesisRequests: synthesizer.requests,
     openedInstallers,
     emitEvent,
+    cancelScheduledEvents,
     getSpokenTexts: () => requests.map(request => request.text),
     getActiveRequest: () => activeRequest,
     getListenerCount: events.getListenerCount,

@@ -1,3 +1,5 @@
+import { wrapWords } from './wrapWords';
+
 /** The size of every fake photo, in pixels. */
 export const IMAGE_SIZE = { width: 1536, height: 2048 };
 
@@ -6,19 +8,6 @@ const CHARACTER_WIDTH = 18;
 const LINE_HEIGHT = 36;
 const LINE_PITCH = 48;
 const MAX_LINE_LENGTH = 60;
-
-function wrapText(text) {
-  const lines = [];
-  for (const word of text.split(' ')) {
-    const extendedLine = `${lines[lines.length - 1]} ${word}`;
-    if (lines.length > 0 && extendedLine.length <= MAX_LINE_LENGTH) {
-      lines[lines.length - 1] = extendedLine;
-    } else {
-      lines.push(word);
-    }
-  }
-  return lines;
-}
 
 /** An upright `TextLine`. A null `confidence` is omitted, as on iOS. */
 export function createTextLine(text, frame, confidence) {
@@ -45,7 +34,9 @@ export function createTextLine(text, frame, confidence) {
  */
 export function createTextBlocks(paragraphs, { confidence = 0.95 } = {}) {
   const lineGroups = paragraphs.map(paragraph =>
-    Array.isArray(paragraph) ? paragraph : wrapText(paragraph),
+    Array.isArray(paragraph)
+      ? paragraph
+      : wrapWords(paragraph, line => line.length <= MAX_LINE_LENGTH),
   );
   const lineLengths = lineGroups.flat().map(text => text.length);
   const contentWidth = Math.max(0, ...lineLengths) * CHARACTER_WIDTH;
