@@ -8,12 +8,13 @@ const TILE_SIDE = 17;
 
 /** A `LuminanceFrame` of a chequerboard, with hard edges or, if `isBlurred`, smooth ones. */
 export function createLuminanceFrame({ isBlurred = false } = {}) {
-  const getWave = offset => Math.sin(((offset + 0.5) * Math.PI) / TILE_SIDE);
-  const pixels = new Uint8Array(FRAME_SIDE * FRAME_SIDE).map((_, index) => {
-    const level =
-      getWave(index % FRAME_SIDE) * getWave(Math.floor(index / FRAME_SIDE));
-    return 140 + 100 * (isBlurred ? level : Math.sign(level));
+  const wave = Array.from({ length: FRAME_SIDE }, (_, offset) => {
+    const level = Math.sin(((offset + 0.5) * Math.PI) / TILE_SIDE);
+    return isBlurred ? level : Math.sign(level);
   });
+  const pixels = Uint8Array.from(
+    wave.flatMap(rowLevel => wave.map(level => 140 + 100 * rowLevel * level)),
+  );
   return {
     pixels,
     width: FRAME_SIDE,
