@@ -4,7 +4,7 @@ import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import { guessLanguage } from '../../test/fakes/guessLanguage';
 import { convertBlocks } from './convertBlocks';
 
-/** The Devanagari models need `eng` for Latin words and digits. */
+/** The Devanagari models need `eng` for Latin words. It precedes `hin`, which misreads "1". */
 const MODELS_BY_LANG = {
   en: 'eng',
   es: 'spa',
@@ -12,7 +12,7 @@ const MODELS_BY_LANG = {
   fr: 'fra',
   de: 'deu',
   id: 'ind',
-  hi: 'hin+eng',
+  hi: 'eng+hin',
   mr: 'mar+eng',
 };
 const DEFAULT_LANG_BY_SCRIPT = { Latin: 'en', Devanagari: 'hi' };
