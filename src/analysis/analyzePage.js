@@ -1,16 +1,49 @@
 import { hasLowConfidence } from './confidence';
+import { classifyPage } from './facts/classifyPage';
+import { extractKeyFacts } from './facts/keyFacts';
+import { layoutText } from './facts/parsing/layoutText';
+import { parsePage } from './facts/parsing/parsePage';
 import { layoutPage } from './layout/layoutPage';
 
-/** Turns recognised blocks or shared text into the text to speak. */
-export function analyzePage({ blocks, text, imageSize, sharpness }) {
-  const page = blocks
+/**
+ * @typedef {object} PageInput Has either `blocks` or `text`.
+ * @property {TextBlock[]} [blocks] From the text recogniser.
+ * @property {string} [text] Shared text, which is returned unchanged.
+ * @property {string} lang The paper's language.
+ * @property {string} readLang The language that the user reads; its keywords also apply.
+ * @property {?string} region The phone's ISO 3166-1 region.
+ * @property {{width: number, height: number}} [imageSize] Enables the detection of cut-off text.
+ * @property {number} [sharpness] Of the photo; used where the recogniser reports no confidence.
+ *
+ * @typedef {object} PageAnalysis
+ * @property {string} text In reading order.
+ * @property {'bill' | 'medicine' | 'other'} kind
+ * @property {?import('./facts/keyFacts').KeyFacts} keyFacts Null for the kind "other".
+ * @property {boolean} lowConfidence
+ * @property {('left' | 'right' | 'top' | 'bottom')[]} cutOffEdges
+ */
+
+/** Runs the steps that do not depend on the paper's kind. */
+export function preparePage(input) {
+  const { blocks, imageSize, sharpness } = input;
+  const layout = blocks
     ? layoutPage(blocks, imageSize)
-    : { text, cutOffEdges: [] };
+    : layoutText(input.text);
   return {
-    text: page.text,
-    kind: 'other',
-    keyFacts: null,
-    lowConfidence: blocks ? hasLowConfidence(page.lines, sharpness) : false,
-    cutOffEdges: page.cutOffEdges,
+    page: parsePage(layout, input),
+    text: layout.text,
+    lowConfidence: blocks ? hasLowConfidence(layout.lines, sharpness) : false,
+    cutOffEdges: layout.cutOffEdges,
   };
+}
+
+/**
+ * @param {PageInput} input
+ * @returns {PageAnalysis}
+ */
+export function analyzePage(input) {
+  const { page, text, lowConfidence, cutOffEdges } = preparePage(input);
+  const kind = classifyPage(page);
+  const keyFacts = extractKeyFacts(page, kind);
+  return { text, kind, keyFacts, lowConfidence, cutOffEdges };
 }

@@ -3,8 +3,8 @@ export const en = {
     abbreviations: `
       Mr., Mrs., Ms., Messrs., Dr., Prof., Rev., Hon., Capt., Col., Gen., Lt., Sgt., Gov., Mt.,
       Smt., Shri., Sh., Pvt., Govt., Dept., Opp., e.g., i.e., vs., approx., incl., excl., Attn.,
-      Acct., Amt., Mfg., Mfd., Exp., Lic., Tab., Tabs., Inj., Syp., Rs., Qty., Tel., Ph., Ref.,
-      B.No., P.O.`,
+      Acct., Amt., Bal., Prev., Cust., Tot., Adj., Cap., Mfg., Mfd., Exp., Lic., Tab., Tabs., Inj.,
+      Syp., Rs., Qty., Tel., Ph., Ref., B.No., P.O.`,
     trailingAbbreviations: `
       etc., Co., Corp., Inc., Ltd., Bros., Jr., Sr., St., Rd., Ave., Blvd., Ph.D., oz., lb., lbs.,
       hr., hrs., tsp., tbsp.`,
@@ -15,5 +15,215 @@ export const en = {
     sentenceStarters: `
       a, I, it, he, she, we, you, they, the, this, that, these, there, your, our, my, how, what,
       when, where, who, why, did, do, if, in, but, however, please, take, call, thank`,
+  },
+  calendar: {
+    monthName: `
+      January, Jan = 1; February, Feb = 2; March, Mar = 3; April, Apr = 4; May = 5; June, Jun = 6;
+      July, Jul = 7; August, Aug = 8; September, Sept, Sep = 9; October, Oct = 10;
+      November, Nov = 11; December, Dec = 12`,
+    weekday: `
+      Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, Mondays, Tuesdays, Wednesdays,
+      Thursdays, Fridays, Saturdays, Sundays`,
+    shortWeekday: `Mon, Tue, Tues, Wed, Thu, Thur, Thurs, Fri, Sat, Sun, MWF`,
+    dateFiller: `st, nd, rd, th, of`,
+  },
+  money: {
+    currency: `
+      $ = dollarSign; dollar, dollars = dollar; peso, pesos = peso; ¥ = yenSign;
+      Rs, rupee, rupees = rupee; €, EUR, euro, euros = EUR; £, GBP = GBP; ₹, INR = INR;
+      USD, US$, US dollars = USD; CAD, C$, CA$ = CAD; AUD, A$, AU$ = AUD; NZD, NZ$ = NZD;
+      SGD, S$ = SGD; HKD, HK$ = HKD; MXN, MX$ = MXN; BRL, R$ = BRL; IDR, Rp = IDR; MYR, RM = MYR;
+      CHF = CHF; ARS = ARS; COP = COP; CLP = CLP; JPY = JPY; CNY = CNY; ZAR = ZAR; NGN = NGN;
+      KES, KSh = KES; PHP = PHP; PKR = PKR; NPR = NPR; LKR = LKR; BDT = BDT; AED = AED; SEK = SEK;
+      NOK = NOK; DKK = DKK; PLN = PLN; CZK = CZK`,
+    creditMark: `CR, in credit`,
+    multiplier: `thousand, million, billion, lakh, lakhs, crore`,
+    unit: `
+      %, kWh, kW, kVA, therms, CCF, units, gallons, litres, liters, kg, GB, MB, minutes, mins, item,
+      items, pcs, points, miles`,
+  },
+  bill: {
+    amountDue: `
+      due, dues, payable, to pay, to be paid, please pay, pay this amount, you owe, owed, owing,
+      outstanding, residual, remaining balance, balance remaining, by due date, before due date,
+      within due date, till due date, up to due date, patient responsibility, your responsibility`,
+    grandTotal: `
+      grand total, invoice total, total invoice, final total, final amount, new balance,
+      statement balance, rounded total, total rounded`,
+    total: `
+      total, totals, tot, ttl, tl, bill amount, invoice amount, invoice value, net amount, net amt,
+      nett, gross amount, amount billed`,
+    balance: `balance, bal`,
+    amountWord: `amount, amt, charges, sum`,
+    notTotal: `
+      subtotal, sub ttl, minimum, min, excl, excluding, exclusive, ex, qty, quantity, number of,
+      usage, consumption, used, weight, hours, saving, savings, saved, limit, available, instalment,
+      installment, enclosed, estimated, estimate, interest, fee, fees, tip, taxable, insured,
+      assured, credits, debits, year to date, YTD, per month`,
+    otherPeriod: `
+      previous, prev, prior, last, next, past due, overdue, arrears, brought forward, forward, b/f,
+      opening, original`,
+    tax: `tax, taxes, VAT, GST, CGST, SGST, IGST, HST, PST, SST, service charge`,
+    including: `
+      including, includes, included, inclusive, incl, inc, with, after tax, after VAT, after GST,
+      after discount, after rounding, after adj, after adjustment, after subsidy, after insurance`,
+    deduction: `
+      paid, payments, received, less, deposit, advance, discount, disc, rebate, coupon, voucher,
+      subsidy, insurance payment`,
+    rounding: `rounding, round off, rounded off, round, rnd, adj, adjustment`,
+    tender: `cash, tendered, tender, change, collected`,
+    late: `after, late, penalty, surcharge, LPSC, LPS, DPC`,
+    early: `early, prompt, discount, discounted, rebate`,
+    credit: `
+      credit balance, in credit, credit amount, total credit, refund, refund due, overpayment,
+      overpaid, we owe you, due to you, owed to you, payable to you, in your favour, in your favor`,
+    creditNotice: `
+      credit note, credit memo, nothing to pay, no payment due, no payment is due,
+      no payment required, no payment is required, you are in credit, you're in credit,
+      account is in credit`,
+    paidNotice: `paid in full, paid with thanks, fully paid, status paid, invoice paid`,
+    bankStatement: `
+      bank statement, withdrawals, paid in, paid out, money in, money out, savings account,
+      checking account statement, current account statement, payslip`,
+    dueDate: `
+      due, payable, due date, date due, due dt, pay by, please pay by, pay by date, pay before,
+      last date, last date of payment, last date for payment, last day to pay, payment deadline,
+      direct debit date, autopay date, draft date`,
+    paymentTerms: `
+      payment terms, due in, due within, payable within, due on receipt, due upon receipt`,
+    payVerb: `pay, please pay, payment, be paid, be received, reach us, settle, remit`,
+    debitVerb: `
+      direct debit, debited, autopay, auto debit, automatic payment, be collected, will collect,
+      we'll collect, be taken, be drafted, be deducted, be withdrawn, be charged`,
+    deadline: `by, before, on or before, no later than, not later than, until, if paid by`,
+    onDate: `on, on or after, on or around, on or about, on or just after, scheduled for`,
+    otherDate: `
+      as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection, was`,
+    customerNumber: `
+      CA no, CA number, K no, BP no, customer account, consumer account, contract account,
+      your account number, your account no, billing account`,
+    customer: `customer, cust, consumer, client, subscriber`,
+    account: `account, acct, acc, a/c`,
+    serviceNumber: `
+      service number, service no, connection number, connection no, policy number, policy no,
+      member number, member ID, membership number`,
+    numberWord: `number, no, num, nr, nbr, #, ID, code, reference, ref`,
+    bankDetail: `
+      bank, IBAN, BIC, SWIFT, IFSC, sort code, routing, ABA, BSB, beneficiary, payee, account name,
+      a/c name, our account, transfer, BACS, NEFT, RTGS, wire, remit to, pay to, pay into,
+      payment to, payable to`,
+    filler: `
+      the, your, is, are, of, in, for, this, now, net, new, bill, invoice, sales, price, order,
+      date, only, please`,
+  },
+  medicine: {
+    form: `
+      tablet, tablets, tab, tabs, caplet, caplets, capsule, capsules, cap, caps, softgel, softgels,
+      pill, pills, syrup, suspension, oral solution, elixir, linctus, drop, drops, ointment, cream,
+      gel, lotion, inhaler, puff, puffs, spray, sprays, injection, suppository, suppositories,
+      pessary, sachet, sachets, lozenge, lozenges, patch, patches`,
+    strengthUnit: `mg, mcg, µg, μg, ug, IU, milligram, milligrams, microgram, micrograms`,
+    doseWord: `dose, doses, dosage, directions, sig`,
+    expiry: `
+      EXP, expiry, expires, expiration, expiry date, expiration date, EXP date, EXP dt, use by,
+      use before, best before, discard after, discard by, do not use after, beyond use date`,
+    notExpiry: `refill, refills, Rx, prescription, licence, license, card, offer`,
+    packLabel: `
+      MFG, MFD, manufactured, manufacture, manufacturing, PKD, packed, batch, batch no, B.No, lot,
+      lot no, MRP`,
+    nutrition: `
+      nutrition facts, nutrition information, nutritional information, nutritional value, calories,
+      kcal, carbohydrate, carbohydrates, saturated fat, total fat, saturates`,
+    salutation: `
+      dear, yours sincerely, yours faithfully, sincerely, kind regards, to whom it may concern`,
+  },
+  directions: {
+    number: `
+      half, half a = 0.5; one = 1; one and a half = 1.5; two = 2; three = 3; four = 4; five = 5;
+      six = 6; seven = 7; eight = 8; nine = 9; ten = 10; eleven = 11; twelve = 12; fourteen = 14;
+      fifteen = 15; twenty = 20; twenty-one = 21; twenty-four = 24; twenty-eight = 28; thirty = 30`,
+    count: `once = 1; twice = 2; thrice = 3`,
+    frequency: `od, qd = 1; bd, bid = 2; tds, tid = 3; qds, qid = 4`,
+    times: `time, times, x`,
+    perDay: `daily, a day, per day, in a day`,
+    everyDay: `every day, each day`,
+    every: `every, each, q`,
+    minute: `minute, minutes, min, mins`,
+    hour: `hour, hours, hr, hrs, h`,
+    hourly: `hourly, hrly`,
+    offset: `an hour, half an hour`,
+    day: `day, days`,
+    week: `week, weeks, wk, wks`,
+    month: `month, months`,
+    course: `for a week = 7; for a fortnight = 14`,
+    timeOfDay: `
+      morning, mornings, mane, qam, on waking, breakfast = morning;
+      noon, midday, lunch, lunchtime = noon; afternoon = afternoon;
+      evening, evenings, qpm, teatime, dinner, supper, evening meal = evening; night, nightly,
+      night-time, nocte, bedtime, before bed, before bedtime, before sleep, before sleeping,
+      before going to bed, hs, qhs = night`,
+    at: `at`,
+    clock: `am, pm, o'clock`,
+    meal: `
+      food, meal, meals, mealtimes, eating, a snack, food or milk, milk or food, meal or snack,
+      food or a meal, breakfast, lunch, dinner, supper, evening meal`,
+    before: `before, just before, prior to`,
+    after: `after, just after, following`,
+    with: `with, during`,
+    without: `without`,
+    food: `regardless of meals, regardless of food = either`,
+    emptyStomach: `empty stomach`,
+    for: `for, for a further, for another, duration, course, course of`,
+    first: `first`,
+    then: `
+      then, thereafter, followed by, after that, afterwards, reduce, reducing, decrease, increase,
+      increasing, taper`,
+    asNeeded: `needed, required, necessary, prn, sos, on demand`,
+    irregular: `
+      weekly, a week, per week, biweekly, fortnightly, a fortnight, monthly, a month, per month,
+      yearly, a year, alternate, alternating, every other, qod, weekdays, weekends, single dose,
+      stat`,
+    cycle: `
+      cycle, repeat after, repeat in, repeat every, days off, week off, day break, tablet-free`,
+    maximum: `
+      maximum, max, up to, more than, no more than, not more than, exceed, exceeding, at most`,
+    minimum: `at least, minimum, a minimum of`,
+    condition: `
+      if, when, whenever, unless, in case, in the event, at onset, at the onset, at the first sign`,
+    qualifier: `
+      as, except, apart, while, during, within, prior, per, today, tonight, tomorrow, extra,
+      additional, another, again, plus, skip, omit`,
+    dateBound: `until, till, from, starting`,
+    negation: `not, don't, never, avoid, no food`,
+    stop: `
+      stop, stopped, discontinue, discontinued, cancelled, canceled, withhold, on hold, no longer`,
+    optional: `may, can`,
+    verb: `
+      take, taken, taking, give, given, use, apply, applied, inhale, instil, instill, insert,
+      inject, chew, dissolve, put`,
+    aside: `
+      doctor, physician, pharmacist, consult, advice, told, call, seek, store, keep, refrigerate,
+      fridge, discard, opening, after opening, once opened, valid, supply, refill, refills,
+      contains, drive, driving, alcohol, drowsiness, dizziness, sleepy, overdose, pregnant,
+      allergic, dispensed, open, tel, review`,
+    and: `and, &`,
+    or: `or`,
+    rangeWord: `to`,
+    article: `a, an, the, your, each, every, main, next`,
+    preposition: `on, at, in, into, of, to, by, via`,
+    doseUnit: `
+      spoon, spoons, spoonful, spoonfuls, spoonsful, teaspoon, teaspoons, teaspoonful, tsp,
+      tablespoon, application, inhalation, inhalations`,
+    measureUnit: `ml, mls, g, unit, units`,
+    neutral: `
+      this, is, it, be, should, must, only, same, same time, medicine, medication, adults, mouth,
+      oral, orally, po, water, milk, glass, full, plenty, swallow, swallowed, whole, eye, eyes, ear,
+      ears, nostril, each eye, each ear, each nostril, both, left, right, affected, area, areas,
+      skin, thinly, pain, fever, infection, blood pressure, high, cholesterol, diabetes,
+      as directed, as prescribed, as advised, until finished, until gone, until all taken,
+      until the course is finished, complete the course, finish the course, then stop, and stop,
+      shake well, before use, after use, after each use, do not crush, do not chew,
+      do not crush or chew, do not chew or crush, do not exceed the stated dose, throughout the day,
+      not to be taken by mouth, prescription required`,
   },
 };

@@ -14,4 +14,164 @@ export const es = {
       el, la, los, las, un, una, yo, él, ella, este, esta, esto, su, se, si, no, en, por, para,
       pero, qué, cómo, cuál, tome, gracias`,
   },
+  calendar: {
+    monthName: `
+      enero, ene = 1; febrero, feb = 2; marzo, mar, mzo = 3; abril, abr = 4; mayo, may = 5;
+      junio, jun = 6; julio, jul = 7; agosto, ago = 8; septiembre, setiembre, sep, set = 9;
+      octubre, oct = 10; noviembre, nov = 11; diciembre, dic = 12`,
+    weekday: `lunes, martes, miércoles, jueves, viernes, sábado, sábados, domingo, domingos`,
+    shortWeekday: `lun, mié, jue, vie, sáb, dom`,
+    dateFiller: `de, del, ro`,
+  },
+  money: {
+    currency: `
+      dólar, dólares = dollar; U$S = USD; M.N. = MXN; soles, PEN = PEN; UYU = UYU;
+      quetzales, GTQ = GTQ; bolivianos = BOB; guaraníes, PYG = PYG; CRC = CRC; RD$ = DOP`,
+    creditMark: `a favor, a su favor, a tu favor`,
+    multiplier: `mil, millón, millones`,
+    unit: `unidades, uds, artículos, litros, minutos, puntos`,
+  },
+  bill: {
+    amountDue: `
+      a pagar, por pagar, a abonar, a ingresar, a cancelar, a cargar, adeudado, deuda total,
+      total deuda, importe pendiente, total pendiente, saldo pendiente, pendiente de pago,
+      saldo deudor, pago total, pago para no generar intereses`,
+    grandTotal: `
+      total factura, total de la factura, importe factura, importe de la factura,
+      importe de su factura, gran total, total general, saldo actual, saldo al corte`,
+    total: `total`,
+    balance: `saldo, pendiente, resto`,
+    amountWord: `importe, monto, valor, suma`,
+    notTotal: `
+      mínimo, base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro,
+      límite de crédito, disponible, intereses, propina, cuota, estimado`,
+    otherPeriod: `anterior, anteriores, próximo, próxima, vencido, vencida, atrasado, último pago`,
+    tax: `IVA, IGIC, IGV, ITBIS, impuesto, impuestos`,
+    including: `incluido, incluye, con, IVA incluido, IVA incl, impuestos incluidos`,
+    deduction: `
+      pagado, pagos, su pago, abonado, abonos, anticipo, a cuenta, señal, descuento, descuentos,
+      dto, subsidio`,
+    rounding: `redondeo, ajuste`,
+    tender: `efectivo, entregado, cambio, vuelto`,
+    late: `
+      después, recargo, mora, fuera de plazo, extemporáneo, segundo vencimiento, 2do vencimiento,
+      2º vencimiento, 2do vto, 2º vto`,
+    early: `pronto pago, descuento`,
+    credit: `a favor, a su favor, a tu favor, a devolver, saldo acreedor, reembolso`,
+    creditNotice: `
+      nota de crédito, factura de abono, nada que pagar, no tiene que pagar, no debe pagar`,
+    paidNotice: `factura pagada, estado pagado, estado pagada`,
+    bankStatement: `
+      extracto bancario, extracto de cuenta, cuenta de ahorro, cuenta de ahorros, retiros, nómina`,
+    dueDate: `
+      vencimiento, vence, vto, venc, fecha límite, límite de pago, fecha de cargo, fecha cargo,
+      fecha de cobro, fecha prevista de cargo, fecha prevista de cobro, fecha de adeudo,
+      fecha máxima de pago, pago oportuno, último día de pago, pagar antes de, páguese antes de,
+      pague hasta`,
+    paymentTerms: `condiciones de pago, plazo de pago`,
+    payVerb: `pagar, pague, pago, abonar, abone, ingrese`,
+    debitVerb: `
+      cargará, cargado, cargada, cargaremos, cobrará, cobraremos, debitará, adeudará,
+      débito automático`,
+    deadline: `antes de, antes del, hasta, hasta el, a más tardar el, antes del día, hasta el día`,
+    onDate: `el, el día, a partir del`,
+    otherDate: `emisión, corte, suspensión, lectura, contrato, CAE, CESP`,
+    customerNumber: `cuenta contrato, cuenta cliente, NIC, NIS`,
+    customer: `cliente, abonado, suscriptor, usuario, socio`,
+    account: `cuenta, cta`,
+    serviceNumber: `
+      no. de servicio, nº de servicio, número de servicio, nº de suministro, número de suministro,
+      nº de contrato, nº contrato, no. de contrato, número de contrato, referencia del contrato,
+      nº de póliza`,
+    numberWord: `número, nº, nro, núm, código, cód, referencia`,
+    bankDetail: `
+      banco, bancaria, CLABE, CBU, transferencia, depósito, cuenta corriente, cuenta de cargo,
+      beneficiario`,
+    filler: `de, del, el, la, su, tu, es, en, fecha, factura, recibo, neto, mes`,
+  },
+  medicine: {
+    form: `
+      comprimido, comprimidos, comp, tableta, tabletas, cápsula, cápsulas, pastilla, pastillas,
+      gragea, grageas, jarabe, suspensión, solución oral, gota, gotas, colirio, pomada, ungüento,
+      crema, sobres, inhalador, inyectable, ampolla, supositorio, parche`,
+    strengthUnit: `UI, miligramos, microgramos`,
+    doseWord: `dosis, posología, dosificación, modo de empleo`,
+    expiry: `
+      CAD, caducidad, caduca, vencimiento, vence, venc, vto, expira, expiración, válido hasta,
+      usar antes de`,
+    notExpiry: `receta, tarjeta, oferta`,
+    packLabel: `lote, fab, fabricación, elab, elaboración`,
+    nutrition: `
+      información nutricional, información nutrimental, valor energético, calorías,
+      grasas saturadas, hidratos de carbono, carbohidratos`,
+    salutation: `
+      estimado, estimada, estimados, querido, querida, apreciado, apreciada, muy señor mío,
+      atentamente`,
+  },
+  directions: {
+    number: `
+      medio, media = 0.5; un, una, uno = 1; dos = 2; tres = 3; cuatro = 4; cinco = 5; seis = 6;
+      siete = 7; ocho = 8; nueve = 9; diez = 10; once = 11; doce = 12; catorce = 14; quince = 15;
+      veinte = 20; veintiún = 21; veinticuatro = 24; treinta = 30`,
+    times: `vez, veces, tomas`,
+    perDay: `al día, por día, diario, diaria, diarios, diarias, a diario, diariamente`,
+    everyDay: `cada día, todos los días`,
+    every: `cada, c/, todas las`,
+    minute: `minuto, minutos`,
+    hour: `hora, horas, hs`,
+    day: `día, días`,
+    week: `semana, semanas`,
+    month: `mes, meses`,
+    timeOfDay: `
+      mañana, mañanas, desayuno, desayunar, al levantarse = morning;
+      mediodía, almuerzo, almorzar = noon; tarde, tardes, merienda = afternoon;
+      cena, cenar = evening;
+      noche, noches, al acostarse, antes de acostarse, antes de dormir = night`,
+    at: `a las`,
+    meal: `
+      comida, comidas, comer, alimento, alimentos, desayuno, desayunar, almuerzo, almorzar,
+      merienda, cena, cenar`,
+    before: `antes`,
+    after: `después, tras, luego de`,
+    with: `con, junto con, durante`,
+    without: `sin, fuera, lejos`,
+    emptyStomach: `en ayunas, en ayuno, estómago vacío`,
+    for: `durante, por, duración, duración del tratamiento`,
+    first: `primeros, primer, primera`,
+    then: `
+      luego, después, posteriormente, a continuación, seguido de, continuar con, reducir, disminuir,
+      aumentar`,
+    asNeeded: `necesario, necesita, necesidad, si precisa, a demanda, por razón necesaria`,
+    irregular: `
+      semanal, semanales, semanalmente, a la semana, por semana, quincenal, mensual, al mes,
+      por mes, alternos, día por medio, día sí, tercer día, interdiario, dosis única`,
+    cycle: `ciclo, descanso, descansar, repetir`,
+    maximum: `máximo, máxima, máx, hasta, más de, exceder, exceda, superar, supere, sobrepasar`,
+    minimum: `al menos, por lo menos, mínimo`,
+    condition: `si, cuando, en caso`,
+    qualifier: `excepto, salvo, menos, mientras, durante, según, hoy, adicional`,
+    dateBound: `desde, hasta el, a partir del`,
+    negation: `no, nunca, ni, evite, evitar`,
+    stop: `suspender, suspenda, suspendido, deje de, dejar de, interrumpir, interrumpa`,
+    optional: `puede, pueden`,
+    verb: `
+      tomar, tome, toma, tómese, tomarse, tomarlo, dar, administrar, aplicar, aplique, usar, use,
+      ingerir, inhalar, instilar, disolver, masticar`,
+    aside: `
+      médico, farmacéutico, consulte, consultar, acuda, conservar, consérvese, mantener, manténgase,
+      desechar, deseche, abierto, una vez abierto, contiene, conducir, embarazo, horario, caja`,
+    and: `y, e`,
+    or: `o, u`,
+    rangeWord: `a`,
+    article: `el, la, los, las, de, del, cada, una`,
+    preposition: `a, al, en, para`,
+    doseUnit: `
+      sobre, cucharada, cucharadas, cucharadita, cucharaditas, aplicación, inhalación, inhalaciones,
+      disparos`,
+    measureUnit: `unidades`,
+    neutral: `
+      se, debe, es, este, medicamento, tratamiento, adultos, vía, boca, agua, vaso, ojo, ojos,
+      cada ojo, oído, zona afectada, dolor, fiebre, misma hora, y suspender, hasta terminar,
+      antes de usar, según indicación, sin masticar, no masticar`,
+  },
 };

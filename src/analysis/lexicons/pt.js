@@ -11,4 +11,146 @@ export const pt = {
       o, a, os, as, um, uma, eu, ele, ela, você, este, esta, isso, seu, sua, se, não, em, por, para,
       mas, como, tome, obrigado`,
   },
+  calendar: {
+    monthName: `
+      janeiro, jan = 1; fevereiro, fev = 2; março, mar = 3; abril, abr = 4; maio, mai = 5;
+      junho, jun = 6; julho, jul = 7; agosto, ago = 8; setembro, set = 9; outubro, out = 10;
+      novembro, nov = 11; dezembro, dez = 12`,
+    weekday: `
+      segunda-feira, terça-feira, quarta-feira, quinta-feira, sexta-feira, sábado, domingo,
+      segundas, terças, quartas, quintas, sextas, sábados, domingos`,
+    shortWeekday: `segunda, terça, quarta, quinta, sexta, seg, ter, qua, qui, sex, sáb, dom`,
+    dateFiller: `de`,
+  },
+  money: {
+    currency: `reais = BRL; dólar, dólares = dollar; Kz, AOA = AOA; meticais, MZN = MZN`,
+    creditMark: `a seu favor`,
+    multiplier: `mil, milhão, milhões`,
+    unit: `unidades, itens, artigos, litros, minutos, pontos`,
+  },
+  bill: {
+    amountDue: `
+      a pagar, devido, em dívida, a debitar, saldo devedor, valor do documento, valor documento,
+      valor do boleto`,
+    grandTotal: `
+      total da fatura, total desta fatura, total da sua fatura, valor da fatura, total da factura,
+      total da conta, valor da conta, total da nota, total geral, total do documento`,
+    total: `total, valor cobrado`,
+    balance: `saldo, restante`,
+    amountWord: `valor, montante, importância`,
+    notTotal: `
+      mínimo, sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela,
+      parcelas, parcelado, parcelamento, financiado, encargos, aproximado, gorjeta`,
+    otherPeriod: `anterior, anteriores, próximo, próxima, próximas, vencido, vencidas`,
+    tax: `IVA, ICMS, ISS, IPI, IOF, PIS, COFINS, imposto, impostos, tributos`,
+    including: `incluído, incluindo, inclui, com, c/ IVA, IVA incluído`,
+    deduction: `
+      pago, pagamentos, recebido, adiantamento, sinal, desconto, descontos, abatimento, deduções`,
+    rounding: `arredondamento`,
+    tender: `dinheiro, numerário, troco`,
+    late: `após, depois, multa, juros, mora, atraso, com multa, com juros`,
+    early: `antecipado, desconto, pontualidade`,
+    credit: `a seu favor, saldo credor, a receber, a devolver, a restituir, a creditar, reembolso`,
+    creditNotice: `nota de crédito, nada a pagar, não há valor a pagar, não é necessário pagar`,
+    paidNotice: `fatura paga, conta paga, fatura quitada`,
+    bankStatement: `extrato bancário, extrato de conta, extrato da conta, poupança, holerite`,
+    dueDate: `
+      vencimento, vence, venc, vencto, vcto, data limite, limite de pagamento, pagar até, pague até,
+      pagável até, data de débito, data do débito`,
+    paymentTerms: `condições de pagamento, prazo de pagamento`,
+    payVerb: `pagar, pague, pagamento, liquidar`,
+    debitVerb: `debitado, debitada, débito automático, débito direto, será cobrado`,
+    deadline: `até, até o dia, até ao dia, até dia, até a`,
+    onDate: `em, no dia, dia, a partir de`,
+    otherDate: `emissão, leitura, corte, contrato, processamento`,
+    customerNumber: `conta contrato, conta cliente, seu código`,
+    customer: `cliente, assinante, consumidor`,
+    account: `conta`,
+    serviceNumber: `
+      unidade consumidora, UC, instalação, matrícula, nº do contrato, número do contrato,
+      nº de contrato`,
+    numberWord: `número, nº, núm, nro, código, cód`,
+    bankDetail: `
+      banco, agência, ag, NIB, conta corrente, transferência, depósito, beneficiário, favorecido,
+      cedente`,
+    filler: `de, do, da, o, a, é, sua, seu, para, data, fatura, líquido, mês`,
+  },
+  medicine: {
+    form: `
+      comprimido, comprimidos, comp, cp, cápsula, cápsulas, drágea, drágeas, pastilha, xarope,
+      suspensão, solução oral, gota, gotas, colírio, pomada, creme, sachê, saqueta, saquetas,
+      inalador, injetável, ampola, supositório, adesivo`,
+    strengthUnit: `UI, miligramas, microgramas`,
+    doseWord: `dose, posologia, dosagem, modo de usar`,
+    expiry: `VAL, validade, válido até, vencimento, venc, vence, usar até`,
+    notExpiry: `receita, cartão, oferta`,
+    packLabel: `lote, fab, fabricação, fabrico, manipulado`,
+    nutrition: `
+      informação nutricional, declaração nutricional, valor energético, calorias, carboidratos,
+      gorduras`,
+    salutation: `
+      prezado, prezada, prezados, caro, cara, querido, querida, exmo, exma, atenciosamente`,
+  },
+  directions: {
+    number: `
+      meio, meia = 0.5; um, uma = 1; dois, duas = 2; três = 3; quatro = 4; cinco = 5; seis = 6;
+      sete = 7; oito = 8; nove = 9; dez = 10; onze = 11; doze = 12; catorze, quatorze = 14;
+      quinze = 15; vinte = 20; vinte e um = 21; vinte e quatro = 24; vinte e oito = 28; trinta = 30`,
+    times: `vez, vezes, tomas`,
+    perDay: `ao dia, por dia, diário, diária, diários, diárias, diariamente`,
+    everyDay: `todos os dias, todo dia`,
+    every: `a cada, cada, todas as`,
+    minute: `minuto, minutos`,
+    hour: `hora, horas, hs`,
+    day: `dia, dias`,
+    week: `semana, semanas`,
+    month: `mês, meses`,
+    timeOfDay: `
+      manhã, manhãs, café da manhã, café, pequeno-almoço, desjejum, ao acordar = morning;
+      meio-dia, almoço = noon; tarde, lanche = afternoon; jantar = evening;
+      noite, noites, ao deitar, antes de deitar, antes de dormir = night`,
+    at: `às`,
+    meal: `
+      refeição, refeições, comer, comida, alimento, alimentos, alimentação, café da manhã, café,
+      pequeno-almoço, desjejum, almoço, lanche, jantar`,
+    before: `antes`,
+    after: `após, depois, logo após`,
+    with: `com, junto com, junto, durante`,
+    without: `sem, fora, longe`,
+    emptyStomach: `em jejum, estômago vazio`,
+    for: `durante, por, por mais, duração, duração do tratamento`,
+    first: `primeiros, primeiro, primeira`,
+    then: `depois, em seguida, a seguir, seguido de, então, reduzir, diminuir, aumentar`,
+    asNeeded: `necessário, necessidade, se precisar`,
+    irregular: `
+      semanal, semanais, semanalmente, por semana, na semana, quinzenal, mensal, ao mês, por mês,
+      alternados, dia sim, dose única`,
+    cycle: `ciclo, pausa, repetir`,
+    maximum: `
+      máximo, máxima, máx, até, mais de, mais que, exceder, exceda, ultrapassar, ultrapasse`,
+    minimum: `pelo menos, no mínimo, mínimo`,
+    condition: `se, quando, caso, em caso`,
+    qualifier: `exceto, salvo, menos, enquanto, durante, conforme, hoje, amanhã, crise, crises`,
+    dateBound: `desde, a partir de`,
+    negation: `não, nunca, nem, evite, evitar`,
+    stop: `suspender, suspenda, suspenso, pare de, parar de, interromper, interrompa`,
+    optional: `pode, podem`,
+    verb: `
+      tomar, tome, tomado, dar, administrar, aplicar, aplique, usar, use, ingerir, inalar, pingar,
+      instilar, dissolver, mastigar`,
+    aside: `
+      médico, farmacêutico, consulte, procure, conservar, conserve, manter, mantenha, descartar,
+      aberto, após aberto, após abertura, contém, dirigir, conduzir, gravidez, horário, caixa`,
+    and: `e`,
+    or: `ou`,
+    rangeWord: `a, em`,
+    article: `o, a, os, as, de, do, da, dos, das, cada, uma, principais`,
+    preposition: `ao, em, no, na, nos, nas, pela, pelo, para`,
+    doseUnit: `colher, colheres, medida, aplicação, jato, jatos, inalação, inalações`,
+    measureUnit: `unidades`,
+    neutral: `
+      deve, ser, este, medicamento, tratamento, adultos, uso, contínuo, interno, via, boca, água,
+      copo, olho, olhos, cada olho, cada narina, ouvido, dor, febre, mesmo horário, e suspender,
+      até terminar, antes de usar, conforme orientação, sem mastigar, não mastigar`,
+  },
 };

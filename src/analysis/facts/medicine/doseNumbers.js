@@ -1,0 +1,90 @@
+import { hasAnyTag, hasTag, mergeTerms } from '../parsing/terms';
+
+const MIN_SLOT_COUNT = 3;
+const MAX_SLOT_COUNT = 4;
+const MAX_SLOT_DOSE = 4;
+const MAX_DENOMINATOR = 4;
+const DECIMAL_MARK = /^[.,]$/;
+const SLOT_SEPARATOR = /^ ?[-+—] ?$/;
+const RANGE_SEPARATOR = /^ ?[-~/—] ?$|^-\n$/;
+
+/** Matches "1.5", "1/2" and "08:00". */
+function matchCompoundNumber(terms, index) {
+  const first = terms[index];
+  const second = terms[index + 1];
+  if (!hasTag(first, 'digits') || !hasTag(second, 'digits')) {
+    return null;
+  }
+  if (DECIMAL_MARK.test(second.gap)) {
+    return {
+      length: 2,
+      tags: { number: Number(`${first.text}.${second.text}`) },
+    };
+  }
+  if (second.gap === ':') {
+    return { length: 2, tags: { clockTime: true } };
+  }
+  const isFraction =
+    second.gap === '/' &&
+    first.tags.number < second.tags.number &&
+    second.tags.number <= MAX_DENOMINATOR;
+  return isFraction
+    ? { length: 2, tags: { number: first.tags.number / second.tags.number } }
+    : null;
+}
+
+/** Matches "1-0-1": the doses for morning, noon, evening and, with a fourth number, night. */
+function matchSlotNotation(terms, index) {
+  const continuesSlots = position =>
+    hasTag(terms[position - 1], 'number') &&
+    hasTag(terms[position], 'number') &&
+    SLOT_SEPARATOR.test(terms[position].gap);
+  if (continuesSlots(index)) {
+    return null;
+  }
+  let length = 1;
+  while (continuesSlots(index + length)) {
+    length += 1;
+  }
+  if (length < MIN_SLOT_COUNT || length > MAX_SLOT_COUNT) {
+    return null;
+  }
+  const doses = terms
+    .slice(index, index + length)
+    .map(term => term.tags.number);
+  return doses.every(dose => dose <= MAX_SLOT_DOSE)
+    ? { length, tags: { frequency: doses.filter(dose => dose > 0).length } }
+    : null;
+}
+
+/** Matches "1-2", "4 to 6" and "one or two". Equal ends, as in "8/8 h", are an interval. */
+function matchRange(terms, index) {
+  const [first, second, third] = terms.slice(index, index + 3);
+  if (!hasTag(first, 'number')) {
+    return null;
+  }
+  const isWorded =
+    hasAnyTag(second, ['rangeWord', 'or']) && hasTag(third, 'number');
+  if (
+    !isWorded &&
+    !(hasTag(second, 'number') && RANGE_SEPARATOR.test(second.gap))
+  ) {
+    return null;
+  }
+  const { number } = (isWorded ? third : second).tags;
+  return {
+    length: isWorded ? 3 : 2,
+    tags:
+      number === first.tags.number
+        ? { repeatedNumber: number }
+        : { range: number },
+  };
+}
+
+/** Merges the numeric notations of directions. The value of a `range` tag is its upper end. */
+export function mergeDoseNumbers(terms) {
+  return [matchCompoundNumber, matchSlotNotation, matchRange].reduce(
+    (result, matchRun) => mergeTerms(result, matchRun),
+    terms,
+  );
+}
