@@ -11,9 +11,9 @@ export const SAMPLE_PAPERS = {
       { text: 'Mrs. Asha Rao\n14 Lake View Road, Pune' },
       { style: 'item', text: 'Account number', value: '4402 8817 93' },
       { style: 'item', text: 'Units used', value: '142 kWh' },
-      { style: 'item', text: 'Energy charge', value: 'Rs. 1,065.00' },
-      { style: 'item', text: 'Fixed charge', value: 'Rs. 175.50' },
-      { style: 'highlight', text: 'Total due', value: 'Rs. 1,240.50' },
+      { style: 'item', text: 'Energy charge', value: 'INR 1,065.00' },
+      { style: 'item', text: 'Fixed charge', value: 'INR 175.50' },
+      { style: 'highlight', text: 'Total due', value: 'INR 1,240.50' },
       { style: 'heading', text: 'Due 05/03/2027' },
       {
         text: 'You can pay online or at any of our offices. Please keep this bill for your records.',
