@@ -110,7 +110,8 @@ module.exports = {
             'jsx-attributes': {
               include: [
                 '.*[lL]abel',
-                '.*Hint',
+                'accessibilityHint',
+                'hint',
                 'caption',
                 'description',
                 'error',

@@ -7,6 +7,8 @@ export const MAX_IMAGE_SIZE_BYTES = MAX_IMAGE_SIZE_MB * 1024 * 1024;
 export const MAX_SHARED_TEXT_LENGTH = 20000;
 
 export const MAX_READ_COUNT = 500;
+// One read must stay unstarred, so that the cap can evict it.
+export const MAX_STAR_COUNT = MAX_READ_COUNT - 1;
 export const MAX_PAGE_COUNT = 10;
 
 export const MAX_CONTACT_COUNT = 5;

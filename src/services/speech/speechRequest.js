@@ -1,0 +1,99 @@
+import { splitWords } from '../../analysis/words';
+import { ignoreError } from '../../utils/errors';
+import { estimateSpeechDurationMs } from './wordTiming';
+
+const START_TIMEOUT_MS = 10000;
+// An utterance that takes this many times its estimated duration has stalled.
+const STALL_FACTOR = 3;
+
+/**
+ * Sends one request to the engine and follows it to its end. Words come from the engine's events,
+ * or from an estimate until the first such event arrives.
+ *
+ * @param {SpeechEngine} speechEngine
+ * @param {SpeechRequest} request
+ * @param {object} callbacks
+ * @param {(word: {start: number, end: number}) => void} callbacks.onWord
+ * @param {(outcome: 'finish' | 'cancel' | 'error') => void} callbacks.onEnd Called at most once.
+ * @returns {() => void} Stops the request. No callback runs afterwards.
+ */
+export function startSpeechRequest(speechEngine, request, { onWord, onEnd }) {
+  const { utteranceId, text, rate } = request;
+  const words = splitWords(text);
+  let isActive = true;
+  let hasStarted = false;
+  let estimateTimer;
+  let watchdogTimer = setTimeout(handleFailure, START_TIMEOUT_MS);
+  const unsubscribe = speechEngine.subscribe(handleEvent);
+
+  function releaseResources() {
+    isActive = false;
+    unsubscribe();
+    clearTimeout(estimateTimer);
+    clearTimeout(watchdogTimer);
+  }
+
+  function stopRequest() {
+    if (isActive) {
+      releaseResources();
+      speechEngine.stop().catch(ignoreError);
+    }
+  }
+
+  function handleFailure() {
+    if (isActive) {
+      stopRequest();
+      onEnd('error');
+    }
+  }
+
+  function scheduleEstimatedWord(wordIndex) {
+    if (wordIndex < words.length) {
+      const precedingText = text.slice(
+        words[wordIndex - 1].start,
+        words[wordIndex].start,
+      );
+      estimateTimer = setTimeout(() => {
+        scheduleEstimatedWord(wordIndex + 1);
+        onWord(words[wordIndex]);
+      }, estimateSpeechDurationMs(precedingText, rate));
+    }
+  }
+
+  function handleStart() {
+    if (!hasStarted) {
+      hasStarted = true;
+      const timeoutMs =
+        START_TIMEOUT_MS + STALL_FACTOR * estimateSpeechDurationMs(text, rate);
+      clearTimeout(watchdogTimer);
+      watchdogTimer = setTimeout(handleFailure, timeoutMs);
+      scheduleEstimatedWord(1);
+    }
+  }
+
+  function handleWord(charIndex) {
+    handleStart();
+    clearTimeout(estimateTimer);
+    const word = words.find(({ end }) => end > charIndex);
+    if (word) {
+      onWord(word);
+    }
+  }
+
+  function handleEvent(event) {
+    if (!isActive || event.utteranceId !== utteranceId) {
+      return;
+    }
+    if (event.type === 'start') {
+      handleStart();
+    } else if (event.type === 'word') {
+      handleWord(event.charIndex);
+    } else {
+      releaseResources();
+      onEnd(event.type);
+    }
+  }
+
+  speechEngine.speak(request).catch(handleFailure);
+  return stopRequest;
+}

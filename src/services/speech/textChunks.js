@@ -1,0 +1,69 @@
+import { splitSentences } from '../../analysis/sentences';
+import { truncateText } from '../../utils/text';
+
+/** @typedef {{start: number, end: number}} TextRange */
+
+// In order of preference: a line break, clause punctuation, a space outside a number, any space.
+const BREAK_PATTERNS = [
+  /\s*\n\s*/g,
+  /(?<=[,;:،])\s+/g,
+  /(?<![\d\s])\s+/g,
+  /\s+/g,
+];
+
+/** Finds the whitespace at which to end a piece, in the second half of `textWindow`. */
+function findBreak(textWindow) {
+  for (const pattern of BREAK_PATTERNS) {
+    const match = [...textWindow.matchAll(pattern)].pop();
+    if (match && match.index >= textWindow.length / 2) {
+      return match.index;
+    }
+  }
+  return truncateText(textWindow, textWindow.length - 1).length;
+}
+
+function splitLongRange(text, range, maxLength) {
+  const pieces = [];
+  let { start } = range;
+  while (range.end - start > maxLength) {
+    const end = start + findBreak(text.slice(start, start + maxLength + 1));
+    pieces.push({ start, end });
+    start = end + text.slice(end, range.end).search(/\S/);
+  }
+  return [...pieces, { start, end: range.end }];
+}
+
+/** Like `splitSentences`, but splits a sentence longer than `maxLength` into pieces. */
+export function splitBoundedSentences(text, lang, maxLength) {
+  return splitSentences(text, lang).flatMap(range =>
+    splitLongRange(text, range, maxLength),
+  );
+}
+
+/**
+ * Groups the bounded sentences of `text` into chunks of at most `maxLength`.
+ *
+ * @returns {{text: string, sentences: TextRange[]}[]} Ranges are relative to the chunk's text.
+ */
+export function splitIntoChunks(text, lang, maxLength) {
+  const groups = [];
+  for (const sentence of splitBoundedSentences(text, lang, maxLength)) {
+    const lastGroup = groups[groups.length - 1];
+    if (lastGroup && sentence.end - lastGroup[0].start <= maxLength) {
+      lastGroup.push(sentence);
+    } else {
+      groups.push([sentence]);
+    }
+  }
+
+  return groups.map(sentences => {
+    const offset = sentences[0].start;
+    return {
+      text: text.slice(offset, sentences[sentences.length - 1].end),
+      sentences: sentences.map(({ start, end }) => ({
+        start: start - offset,
+        end: end - offset,
+      })),
+    };
+  });
+}

@@ -1,0 +1,34 @@
+const PARAGRAPH_SEPARATOR = /\n\s*\n/;
+
+// Combining marks, joiners and emoji skin tones belong to the preceding character.
+const CONTINUATION_AT_START = /^[\p{M}\u200C\u200D\u{1F3FB}-\u{1F3FF}]/u;
+// A high surrogate, a zero-width joiner or an Indic virama binds the following code unit.
+const CONNECTOR = /[\uD800-\uDBFF\u200D\u094D\u09CD\u0ACD\u0C4D\u0CCD]/;
+const MAX_CHARACTER_LENGTH = 16;
+
+export function splitParagraphs(text) {
+  return text
+    .split(PARAGRAPH_SEPARATOR)
+    .map(paragraph => paragraph.trim())
+    .filter(Boolean);
+}
+
+function isInsideCharacter(text, index) {
+  return (
+    CONNECTOR.test(text[index - 1]) ||
+    CONTINUATION_AT_START.test(text.slice(index, index + 2))
+  );
+}
+
+/** Cuts `text` to at most `maxLength` UTF-16 code units without splitting a visible character. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  const minLength = Math.max(0, maxLength - MAX_CHARACTER_LENGTH);
+  let length = maxLength;
+  while (length > minLength && isInsideCharacter(text, length)) {
+    length -= 1;
+  }
+  return text.slice(0, length);
+}
