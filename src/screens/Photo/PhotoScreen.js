@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CaptionedValue } from '../../components/common/CaptionedValue';
+import { IconButton } from '../../components/common/IconButton';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { Stepper } from '../../components/common/Stepper';
+import { TopBar } from '../../components/common/TopBar';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { ChevronLeft, ChevronRight } from '../../theme/icons';
+import { SPACING } from '../../theme/metrics';
+import { Magnifier, ZOOM_RANGE } from './Magnifier';
+
+const PhotoScreen = ({ navigation, route }) => {
+  const { adapters, readSessions } = useServices();
+  const { t, formatPercent } = useLocale();
+  const [photoPaths] = useState(() =>
+    readSessions.openSession(route.params.readId).getPhotoPaths(),
+  );
+  const [pageIndex, setPageIndex] = useState(0);
+  const [zoom, setZoom] = useState(ZOOM_RANGE.min);
+  const pageCount = photoPaths.length;
+
+  const renderPageButton = (icon, label, targetIndex) => (
+    <IconButton
+      allowsRepeat
+      variant="tinted"
+      icon={icon}
+      label={label}
+      disabled={targetIndex < 0 || targetIndex >= pageCount}
+      onPress={() => {
+        setPageIndex(targetIndex);
+        setZoom(ZOOM_RANGE.min);
+      }}
+    />
+  );
+
+  const topBar = (
+    <TopBar
+      title={
+        pageCount > 1
+          ? t('photo.pageTitle', { page: pageIndex + 1, total: pageCount })
+          : t('photo.title')
+      }
+      onBack={navigation.goBack}
+      actions={
+        pageCount > 1 && (
+          <>
+            {renderPageButton(
+              ChevronLeft,
+              t('photo.previousPage'),
+              pageIndex - 1,
+            )}
+            {renderPageButton(ChevronRight, t('photo.nextPage'), pageIndex + 1)}
+          </>
+        )
+      }
+    />
+  );
+
+  const footer = (
+    <View style={styles.footer}>
+      <Stepper
+        value={zoom}
+        range={ZOOM_RANGE}
+        formatValue={formatPercent}
+        decreaseLabel={t('photo.zoomOut')}
+        increaseLabel={t('photo.zoomIn')}
+        onChange={setZoom}
+      >
+        <CaptionedValue
+          caption={t('photo.zoom')}
+          text={formatPercent(zoom)}
+          style={styles.zoomValue}
+        />
+      </Stepper>
+    </View>
+  );
+
+  return (
+    <ScreenLayout isScrollable={false} topBar={topBar} footer={footer}>
+      <Magnifier
+        key={pageIndex}
+        uri={adapters.fileSystem.getFileUri(photoPaths[pageIndex])}
+        zoom={zoom}
+        onZoomChange={setZoom}
+      />
+    </ScreenLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center' },
+  zoomValue: { paddingHorizontal: SPACING.xl },
+});
+
+export default PhotoScreen;

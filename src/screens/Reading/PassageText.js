@@ -1,0 +1,84 @@
+import { Fragment, useEffect, useRef } from 'react';
+import { Text } from 'react-native';
+import { ThemedText } from '../../components/common/ThemedText';
+import { HighlightedText } from '../../components/HighlightedText';
+import { useAppTheme } from '../../context/ThemeContext';
+import { useObservable } from '../../hooks/useObservable';
+import { useSetting } from '../../hooks/useSetting';
+import { getHighlightRange } from '../../services/reading/passages';
+import { getTextStyle } from '../../theme/typography';
+import { useReadingContext } from './ReadingContext';
+
+/**
+ * A passage in zoomed print with its spoken word highlighted. It renders again only while it holds
+ * the spoken word. With `isBody`, the spoken sentence is tinted and each sentence can be pressed.
+ */
+export const PassageText = ({ passage, variant, color, isBody = false }) => {
+  const { playback, playFromUtterance, wordFollower } = useReadingContext();
+  const { colors } = useAppTheme();
+  const textScale = useSetting('textScale');
+  const spokenState = useObservable(playback, state =>
+    passage.utterances.includes(state.utterance) ? state : null,
+  );
+  const elementRef = useRef(null);
+  const linesRef = useRef([]);
+  const { lineHeight } = getTextStyle(variant, passage.lang, textScale);
+
+  useEffect(
+    () =>
+      wordFollower.registerPassage(passage, {
+        elementRef,
+        linesRef,
+        lineHeight,
+      }),
+    [lineHeight, passage, wordFollower],
+  );
+
+  const handleTextLayout = ({ nativeEvent }) => {
+    linesRef.current = nativeEvent.lines;
+  };
+
+  const renderSentence = utterance => {
+    const sentence = passage.text.slice(utterance.start, utterance.end);
+    const isSpoken = spokenState?.utterance === utterance;
+    return (
+      <Text
+        // Otherwise each pressable sentence is announced as a link.
+        accessibilityRole="none"
+        onPress={isBody ? () => playFromUtterance(utterance) : undefined}
+        style={isBody && isSpoken && { backgroundColor: colors.sentenceTint }}
+      >
+        {isSpoken ? (
+          <HighlightedText
+            text={sentence}
+            range={getHighlightRange(spokenState)}
+          />
+        ) : (
+          sentence
+        )}
+      </Text>
+    );
+  };
+
+  return (
+    <ThemedText
+      ref={elementRef}
+      variant={variant}
+      lang={passage.lang}
+      scale={textScale}
+      color={color}
+      onTextLayout={handleTextLayout}
+    >
+      {passage.utterances.map((utterance, index) => (
+        <Fragment key={utterance.start}>
+          {index === 0 && passage.text.slice(0, utterance.start)}
+          {renderSentence(utterance)}
+          {passage.text.slice(
+            utterance.end,
+            passage.utterances[index + 1]?.start,
+          )}
+        </Fragment>
+      ))}
+    </ThemedText>
+  );
+};

@@ -1,0 +1,123 @@
+import {
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TEXT_SCALE_RANGE } from '../../constants/limits';
+import { useSetting } from '../../hooks/useSetting';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { SPACING } from '../../theme/metrics';
+import { LARGE_TEXT_SCALE } from '../../theme/typography';
+import { snapToRange } from '../../utils/numbers';
+import { KeyFactsCard } from './KeyFactsCard';
+import { NoticeRow, TranslationRow } from './NoticeRows';
+import { PaperFooterRow, PaperHeaderRow, PaperTextRow } from './PaperRows';
+import { ReadingContext } from './ReadingContext';
+import { createWordFollower } from './wordFollower';
+
+const ROW_COMPONENTS = {
+  facts: KeyFactsCard,
+  notice: NoticeRow,
+  paperFooter: PaperFooterRow,
+  paperHeader: PaperHeaderRow,
+  text: PaperTextRow,
+  translation: TranslationRow,
+};
+
+const ScriptRow = memo(({ row }) => {
+  const RowComponent = ROW_COMPONENTS[row.type];
+  const isEdgeToEdge = useSetting('textScale') > LARGE_TEXT_SCALE;
+
+  return (
+    <View style={!isEdgeToEdge && styles.insetRow}>
+      <RowComponent
+        row={row}
+        surfaceStyle={isEdgeToEdge && styles.edgeToEdgeSurface}
+      />
+    </View>
+  );
+});
+
+const renderRow = ({ item: row }) => <ScriptRow row={row} />;
+
+/** The rows of the script in a virtualised list that follows the spoken word and zooms by pinch. */
+export const ReadingList = ({ session, script, playback, actions }) => {
+  const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const [wordFollower] = useState(() =>
+    createWordFollower({ listRef, playback, isMotionReduced }),
+  );
+  const textScale = useSetting('textScale');
+  const updateSettings = useUpdateSettings();
+  const pinchStartScaleRef = useRef(textScale);
+
+  useEffect(() => wordFollower.followRows(script.rows), [script, wordFollower]);
+  useLayoutEffect(() => wordFollower.recordZoom(), [textScale, wordFollower]);
+
+  const contextValue = useMemo(() => {
+    const playFromUtterance = utterance => {
+      const index = script.utterances.indexOf(utterance);
+      if (index !== -1 && !wordFollower.isGestureRecent()) {
+        playback.play(script.utterances.slice(index));
+      }
+    };
+    return { actions, playback, playFromUtterance, session, wordFollower };
+  }, [actions, playback, script, session, wordFollower]);
+
+  const pinchGesture = Gesture.Pinch()
+    .withTestId('text-pinch')
+    .runOnJS(true)
+    .onStart(() => {
+      pinchStartScaleRef.current = textScale;
+    })
+    .onUpdate(({ scale }) => {
+      wordFollower.recordGesture();
+      const newTextScale = snapToRange(
+        pinchStartScaleRef.current * scale,
+        TEXT_SCALE_RANGE,
+      );
+      if (newTextScale !== textScale) {
+        updateSettings({ textScale: newTextScale });
+      }
+    });
+
+  return (
+    <ReadingContext.Provider value={contextValue}>
+      <GestureDetector gesture={pinchGesture} touchAction="pan-y">
+        <View style={styles.fill}>
+          <FlatList
+            ref={listRef}
+            testID="reading-list"
+            data={script.rows}
+            renderItem={renderRow}
+            windowSize={5}
+            removeClippedSubviews={false}
+            contentContainerStyle={styles.content}
+            {...wordFollower.listHandlers}
+          />
+        </View>
+      </GestureDetector>
+    </ReadingContext.Provider>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingVertical: SPACING.lg },
+  insetRow: { paddingHorizontal: SPACING.lg },
+  edgeToEdgeSurface: {
+    paddingHorizontal: SPACING.sm,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+});
