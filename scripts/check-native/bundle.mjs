@@ -33,6 +33,8 @@ export function buildBundle(platform) {
       '-O',
       '-w',
       '-emit-binary',
+      // As in both release builds, this moves debug information out of the bytecode.
+      '-output-source-map',
       `-out=${bytecodePath}`,
       bundlePath,
     ]);
