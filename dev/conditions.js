@@ -43,8 +43,11 @@ export const CONDITIONS = {
       denied: { label: 'Denied' },
       missing: { label: 'No camera' },
     },
+    // Granting is the only change that a running app survives on a phone.
+    needsRestart: (previousValue, value) =>
+      previousValue !== 'denied' || value !== 'granted',
     apply(phone, value) {
-      // On a phone, the user leaves the app to change a permission.
+      // The user leaves the app to change a permission.
       phone.appLifecycle.setInForeground(false);
       phone.camera.setPermission(value !== 'denied');
       phone.camera.setHasDevice(value !== 'missing');

@@ -1,13 +1,23 @@
 import { CONDITIONS, getConditionValue } from '../conditions';
 import { SelectField } from './SelectField';
 
-export const ConditionField = ({ name, phone, params, onChange }) => {
-  const { label, options, defaultValue, apply } = CONDITIONS[name];
+export const ConditionField = ({
+  name,
+  phone,
+  params,
+  onChange,
+  onRestart,
+}) => {
+  const { label, options, defaultValue, apply, needsRestart } =
+    CONDITIONS[name];
   const value = getConditionValue(params, name);
 
   function handleChange(nextValue) {
     apply(phone, nextValue);
     onChange(name, nextValue === defaultValue ? null : nextValue);
+    if (needsRestart?.(value, nextValue)) {
+      onRestart();
+    }
   }
 
   if (options) {

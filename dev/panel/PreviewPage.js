@@ -65,6 +65,7 @@ export const PreviewPage = () => {
                 phone={phone}
                 params={params}
                 onChange={updateParam}
+                onRestart={restartApp}
               />
             ))}
           </fieldset>
