@@ -12,6 +12,7 @@ import {
   hasAmount,
   isBareValue,
   startsWithLabel,
+  startsWithLowercase,
   startsWithNumber,
   startsWithoutCapital,
   startsWithWebAddress,
@@ -42,8 +43,11 @@ const MAX_WORD_GAP_IN_LINE_HEIGHTS = 3;
 const MIN_PROSE_LINE_LENGTH = 22;
 // Fewer lines are prose only if they end a sentence.
 const MIN_PROSE_LINE_COUNT = 3;
-const MAX_VALUE_WORD_COUNT = 4;
 const MIN_CONTINUATION_SHARE = 0.25;
+const MAX_VALUE_WORD_COUNT = 4;
+const NEARBY_ROW_COUNT = 3;
+
+const getTexts = segments => segments.map(segment => segment.text);
 
 function continuesCell(cellLines, line) {
   const previous = getLast(cellLines);
@@ -68,7 +72,7 @@ function createSegment(lines, rowIndex) {
   };
 }
 
-function startsMidSentence(before, after) {
+function breaksMidSentence(before, after) {
   return (
     startsWithoutCapital(after) &&
     !startsWithLabel(after) &&
@@ -87,14 +91,36 @@ function isProse(texts) {
     sumBy(fullLines, text => text.length) >=
       MIN_PROSE_LINE_LENGTH * fullLines.length &&
     getShare(fullLines, (text, index) =>
-      startsMidSentence(text, texts[index + 1]),
+      breaksMidSentence(text, texts[index + 1]),
     ) >= MIN_CONTINUATION_SHARE
   );
 }
 
+/**
+ * The recogniser may return several wrapped cells of a table as one block of prose. The cells beside
+ * it show where each of them starts.
+ */
+function splitMergedCells(segmentGroups) {
+  const [proseGroups, cellGroups] = partitionBy(segmentGroups, segments =>
+    isProse(getTexts(segments)),
+  );
+  const cellRowIndexes = new Set(
+    cellGroups.map(segments => segments[0].rowIndex),
+  );
+  const startsCell = ({ rowIndex, text }) =>
+    cellRowIndexes.has(rowIndex) && !startsWithLowercase(text);
+  const splitGroups = proseGroups.flatMap(segments =>
+    groupRuns(
+      segments,
+      (run, segment) => !(startsCell(run[0]) && startsCell(segment)),
+    ),
+  );
+  return [...cellGroups, ...splitGroups];
+}
+
 function createBlock(segments) {
   const bounds = getBounds(segments);
-  const texts = segments.map(segment => segment.text);
+  const texts = getTexts(segments);
   const block = {
     ...bounds,
     segments,
@@ -137,9 +163,31 @@ function isValueOf(label, segment) {
   );
 }
 
-function linkValuesToLabels(row) {
-  const runs = groupRuns(row, (run, segment) =>
-    isValueOf(getLast(run), segment),
+/** A formula or a chart's scale in a column of body text has no label in the previous column. */
+function startsBodyColumn(segment, previous, nearbyRows) {
+  return (
+    !hasAmount(segment.text) &&
+    nearbyRows.some(row =>
+      row.some(
+        ({ block }) =>
+          block.isBodyText &&
+          block.left > previous.right &&
+          block.left < segment.right,
+      ),
+    )
+  );
+}
+
+function linkValuesToLabels(row, rowIndex, rows) {
+  const nearbyRows = rows.slice(
+    Math.max(0, rowIndex - NEARBY_ROW_COUNT),
+    rowIndex + NEARBY_ROW_COUNT + 1,
+  );
+  const runs = groupRuns(
+    row,
+    (run, segment) =>
+      isValueOf(getLast(run), segment) &&
+      !startsBodyColumn(segment, getLast(run), nearbyRows),
   );
   runs
     .filter(run => run.length > 1 && !isBareValue(run[0].text))
@@ -162,10 +210,11 @@ export function createBlocks(rows) {
       lines => createSegment(lines, rowIndex),
     ),
   );
-  const blocks = groupBy(
+  const segmentGroups = groupBy(
     segmentRows.flat(),
     segment => segment.lines[0].blockIndex,
-  ).map(createBlock);
+  );
+  const blocks = splitMergedCells(segmentGroups).map(createBlock);
   segmentRows.forEach(linkValuesToLabels);
   return blocks;
 }

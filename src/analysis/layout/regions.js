@@ -1,7 +1,7 @@
 import { getLast } from './collections';
 import { getCenterX } from './geometry';
-import { findSpans, splitSections } from './sections';
-import { formTable } from './tables';
+import { findBodySpans, findSpans, splitSections } from './sections';
+import { shouldReadByRow } from './tables';
 
 /** Assigns each block to the span that is nearest to its centre. */
 function groupBySpan(blocks, spans) {
@@ -21,7 +21,7 @@ function splitAtGutters(blocks) {
   const columns = [];
   groupBySpan(blocks, findSpans(blocks)).forEach(group => {
     const previous = getLast(columns);
-    if (previous && formTable(previous, group)) {
+    if (previous && shouldReadByRow(previous, group)) {
       previous.push(...group);
     } else {
       columns.push(group);
@@ -35,8 +35,7 @@ function splitColumns(blocks) {
   if (columns.length > 1) {
     return columns;
   }
-  // A pull quote or a stamp may cover the gutter between two columns of body text.
-  const bodySpans = findSpans(blocks.filter(block => block.isBodyText));
+  const bodySpans = findBodySpans(blocks);
   return bodySpans.length > 1 ? groupBySpan(blocks, bodySpans) : columns;
 }
 

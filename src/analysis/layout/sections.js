@@ -49,29 +49,37 @@ export function findSpans(blocks) {
   return mergeSpans(blocks.map(createSpan));
 }
 
+/** The columns of body text alone. A pull quote or a stamp may cover the gutter between them. */
+export function findBodySpans(blocks) {
+  return findSpans(blocks.filter(block => block.isBodyText));
+}
+
 /** Cuts between every two rows that no block connects. */
-function splitBands(blocks) {
-  const groups = [];
+export function splitBands(blocks) {
+  const bands = [];
   let lastRowIndex = -1;
   sortBy(blocks, getFirstRowIndex).forEach(block => {
     if (getFirstRowIndex(block) > lastRowIndex) {
-      groups.push([]);
+      bands.push([]);
     }
-    getLast(groups).push(block);
+    getLast(bands).push(block);
     lastRowIndex = Math.max(lastRowIndex, getLastRowIndex(block));
   });
-  return groups.map((group, index) => {
-    const { top, bottom } = getBounds(group);
-    const isOutermost = index === 0 || index === groups.length - 1;
-    return {
-      blocks: group,
-      spans: findSpans(group),
-      top,
-      bottom,
-      isHeaderOrFooter:
-        isOutermost && group.every(block => block.segments.length === 1),
-    };
-  });
+  return bands;
+}
+
+function createSection(band, isOutermost) {
+  const { top, bottom } = getBounds(band);
+  const spans = findSpans(band);
+  const bodySpans = findBodySpans(band);
+  return {
+    blocks: band,
+    spans: bodySpans.length > spans.length ? bodySpans : spans,
+    top,
+    bottom,
+    isHeaderOrFooter:
+      isOutermost && band.every(block => block.segments.length === 1),
+  };
 }
 
 /** Columns end at a gap across the page. For prose it takes a taller one, such as a picture. */
@@ -115,8 +123,11 @@ function mergeSections(upper, lower) {
  */
 export function splitSections(blocks) {
   const sections = [];
-  splitBands(blocks).forEach(band => {
-    let section = band;
+  splitBands(blocks).forEach((band, index, bands) => {
+    let section = createSection(
+      band,
+      index === 0 || index === bands.length - 1,
+    );
     while (sections.length > 0 && shareColumns(getLast(sections), section)) {
       section = mergeSections(sections.pop(), section);
     }

@@ -8,6 +8,7 @@ import {
   translateY,
 } from './geometry';
 import { findNeighborPairs } from './rows';
+import { hasAmount } from './textPatterns';
 
 /**
  * A row's slope is `slope + convergence * position`, where `position` runs from -1 at the top of
@@ -19,8 +20,9 @@ import { findNeighborPairs } from './rows';
 // Damps the fitted convergence when all long lines lie close together.
 const MIN_POSITION_VARIANCE = 0.1;
 
-const SEARCH_STEP = 0.01;
-const SEARCH_STEP_COUNTS = { slope: 12, convergence: 4 };
+// One step shifts the right end of a row against its left end by this much.
+const STEP_IN_LINE_HEIGHTS = 0.25;
+const SEARCH_STEP_COUNTS = { slope: 7, convergence: 4 };
 // Each step from the fitted skew forfeits this share of the score, because a table that is sheared
 // by one whole row aligns almost as well as a level one.
 const STEP_PENALTY = 0.03;
@@ -52,13 +54,21 @@ function fitSkew(lines, slopes, bounds) {
   return { slope: meanSlope - convergence * meanPosition, convergence };
 }
 
-/** The offsets between neighbouring lines, as multiples of the alignment tolerance. */
-function getNeighborOffsets(lines, bounds) {
-  return findNeighborPairs(lines).map(({ first, deltaX, deltaY, height }) => ({
-    deltaX: deltaX / (TOLERANCE_IN_LINE_HEIGHTS * height),
-    deltaY: deltaY / (TOLERANCE_IN_LINE_HEIGHTS * height),
-    position: getPosition(first, bounds),
-  }));
+/**
+ * The offsets between amounts and their neighbours, as multiples of the alignment tolerance. Other
+ * neighbours, such as two addresses, need not be level.
+ */
+function getAmountOffsets(lines, bounds) {
+  const amounts = new Set(lines.filter(line => hasAmount(line.text)));
+  return findNeighborPairs(lines)
+    .filter(({ first, second, deltaX }) =>
+      amounts.has(deltaX > 0 ? second : first),
+    )
+    .map(({ first, deltaX, deltaY, height }) => ({
+      deltaX: deltaX / (TOLERANCE_IN_LINE_HEIGHTS * height),
+      deltaY: deltaY / (TOLERANCE_IN_LINE_HEIGHTS * height),
+      position: getPosition(first, bounds),
+    }));
 }
 
 /** Counts the neighbours that `skew` puts on one row; a near miss counts in part. */
@@ -74,13 +84,13 @@ function scoreAlignment(offsets, { slope, convergence }) {
 }
 
 /** Searches for the value of one `parameter` of `skew` that aligns the most neighbours. */
-function refineSkew(skew, parameter, offsets) {
+function refineSkew(skew, parameter, stepSize, offsets) {
   const stepCount = SEARCH_STEP_COUNTS[parameter];
   let bestSkew = skew;
   let bestScore = scoreAlignment(offsets, skew) + MIN_SCORE_GAIN;
   for (let step = -stepCount; step <= stepCount; step += 1) {
     const candidate = { ...skew };
-    candidate[parameter] += step * SEARCH_STEP;
+    candidate[parameter] += step * stepSize;
     const score =
       scoreAlignment(offsets, candidate) * (1 - STEP_PENALTY * Math.abs(step));
     if (score > bestScore) {
@@ -93,17 +103,19 @@ function refineSkew(skew, parameter, offsets) {
 
 /**
  * Shifts lines vertically so that each row is level. The slopes of a receipt's short lines are too
- * coarse for this alone, so the fit is refined by how well the lines align with each other.
+ * coarse for this alone, so the fit is refined by how well amounts align with their labels.
  *
  * @param {PageLine[]} lines With the page's rotation already undone.
  * @param {number[]} slopes The remaining slope of each line.
  */
 export function correctSkew(lines, slopes) {
   const bounds = getBounds(lines);
-  const offsets = getNeighborOffsets(lines, bounds);
+  const offsets = getAmountOffsets(lines, bounds);
+  const lineHeight = sumBy(lines, getHeight) / lines.length;
+  const stepSize = (STEP_IN_LINE_HEIGHTS * lineHeight) / getWidth(bounds);
   let skew = fitSkew(lines, slopes, bounds);
-  skew = refineSkew(skew, 'slope', offsets);
-  skew = refineSkew(skew, 'convergence', offsets);
+  skew = refineSkew(skew, 'slope', stepSize, offsets);
+  skew = refineSkew(skew, 'convergence', stepSize, offsets);
   return lines.map(line => {
     const rowSlope = skew.slope + skew.convergence * getPosition(line, bounds);
     return translateY(line, rowSlope * (getCenterX(bounds) - getCenterX(line)));

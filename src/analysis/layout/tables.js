@@ -1,13 +1,15 @@
 import { getShare, sortBy, sumBy } from './collections';
+import { splitBands } from './sections';
 import {
   countWords,
+  hasAmount,
   hasDigit,
   isBareValue,
   hasPostalCode,
   startsWithLabel,
   startsWithListMarker,
-  startsWithLowercase,
 } from './textPatterns';
+import { isWrapped } from './wrapping';
 
 const MAJORITY_SHARE = 0.5;
 const MIN_SHARED_ROW_SHARE = 0.7;
@@ -92,59 +94,84 @@ function liesOnRowsOf(segments, otherSegments) {
   return getSharedRowShare(segments, otherSegments) >= MIN_SHARED_ROW_SHARE;
 }
 
-function holdsInMostRows(blocks, predicate) {
-  const segments = getSegments(blocks);
-  return (
-    getSharedRowShare(segments, segments.filter(predicate)) > MAJORITY_SHARE
+/** Whether most rows hold both a label and its value, and so need no other column. */
+function isSelfContained(segments) {
+  const values = segments.filter(
+    ({ block, text }) => block.labelLeft < block.left || startsWithLabel(text),
+  );
+  return getSharedRowShare(segments, values) > MAJORITY_SHARE;
+}
+
+function isMostlyAmounts(segments) {
+  const amountShare = getShare(
+    segments,
+    ({ text }) => hasAmount(text) && isBareValue(text),
+  );
+  return amountShare > MAJORITY_SHARE && !isSelfContained(segments);
+}
+
+function getCellStarts({ segments }) {
+  return segments.filter(
+    (segment, index) => index === 0 || !isWrapped(segments[index - 1], segment),
   );
 }
 
-const hasOwnLabels = blocks =>
-  holdsInMostRows(blocks, ({ text }) => startsWithLabel(text));
+/** Whether each cell has a band of the other column to itself, however it is aligned in it. */
+function hasOneCellPerBand(cellStarts, otherBlocks) {
+  const cellBlocks = new Set(cellStarts.map(cell => cell.block));
+  const sharedBands = splitBands([...cellBlocks, ...otherBlocks]).filter(
+    band =>
+      band.some(block => cellBlocks.has(block)) &&
+      band.some(block => !cellBlocks.has(block)),
+  );
+  const cellRowCount = new Set(cellStarts.map(cell => cell.rowIndex)).size;
+  return sharedBands.length >= MIN_SHARED_ROW_SHARE * cellRowCount;
+}
 
-const hasOwnValues = blocks =>
-  holdsInMostRows(blocks, ({ block }) => block.labelLeft < block.left);
-
-/** A table's column of prose starts a block on each row on which its other cells start. */
-function formTableWithProse(cellBlocks, proseBlocks) {
+/** In a table, prose has one block or one line for each cell beside it. */
+function isTableWithProse(cellBlocks, proseBlocks) {
   const cells = getSegments(cellBlocks);
   const prose = getSegments(proseBlocks);
-  const cellStarts = cells.filter(
-    cell => cell === cell.block.segments[0] || !startsWithLowercase(cell.text),
-  );
-  const proseStarts = proseBlocks.map(block => block.segments[0]);
   return (
-    liesOnRowsOf(cellStarts, proseStarts) ||
+    hasOneCellPerBand(cellBlocks.flatMap(getCellStarts), proseBlocks) ||
     (liesOnRowsOf(cells, prose) &&
       liesOnRowsOf(prose, cells) &&
-      !hasOwnLabels(cellBlocks) &&
-      !hasOwnValues(cellBlocks))
+      !isSelfContained(cells))
   );
 }
 
 /**
- * Whether two adjacent columns belong to one table. Aligned columns do unless there is evidence
- * against it, because a table that is read by column separates doses and amounts from their labels.
+ * Whether two adjacent columns are read together, row by row. Aligned columns are unless there is
+ * evidence against it, because a table read by column separates doses and amounts from their labels.
  *
  * @param {Block[]} leftBlocks
  * @param {Block[]} rightBlocks
  */
-export function formTable(leftBlocks, rightBlocks) {
+export function shouldReadByRow(leftBlocks, rightBlocks) {
   const columns = [leftBlocks, rightBlocks];
+  const [left, right] = columns.map(getSegments);
+  // Text that is only indented or centred has nothing beside it.
+  const isStaggered =
+    getSharedRowShare(left, right) === 0 && !columns.every(isMostlyProse);
+  if (isStaggered || isMostlyAmounts(right)) {
+    return true;
+  }
   if (
     columns.every(isRunningText) ||
-    columns.every(hasOwnLabels) ||
     columns.every(hasLabelsAboveValues) ||
     columns.some(holdsAddress)
   ) {
     return false;
   }
   if (isMostlyProse(leftBlocks)) {
-    return formTableWithProse(rightBlocks, leftBlocks);
+    return isTableWithProse(rightBlocks, leftBlocks);
   }
   if (isMostlyProse(rightBlocks)) {
-    return formTableWithProse(leftBlocks, rightBlocks);
+    return isTableWithProse(leftBlocks, rightBlocks);
   }
-  const [left, right] = columns.map(getSegments);
-  return liesOnRowsOf(left, right) || liesOnRowsOf(right, left);
+  return (
+    liesOnRowsOf(left, right) ||
+    liesOnRowsOf(right, left) ||
+    hasOneCellPerBand(leftBlocks.flatMap(getCellStarts), rightBlocks)
+  );
 }

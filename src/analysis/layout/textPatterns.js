@@ -1,12 +1,11 @@
-// Explicit ranges for Latin and Devanagari, the recognised scripts: `\p{L}` is slow on Hermes.
-const LOWERCASE = 'a-zß-öø-ÿœ';
-const UPPERCASE = 'A-ZÀ-ÖØ-ÞŒ';
-const DEVANAGARI = '\u0900-\u0963\u0971-\u097F';
-const CURRENCY = '$€£₹¥';
-
-/** Contents of character classes. */
-export const LETTER = `${LOWERCASE}${UPPERCASE}${DEVANAGARI}`;
+// Contents of character classes for Latin and Devanagari, the recognised scripts. Explicit ranges
+// are several times faster on Hermes than Unicode property escapes.
+export const LOWERCASE = 'a-zß-öø-ÿœ';
+export const UPPERCASE = 'A-ZÀ-ÖØ-ÞŒ';
+export const DEVANAGARI = '\u0900-\u0963\u0971-\u097F';
 export const DIGIT = '0-9०-९';
+const LETTER = `${LOWERCASE}${UPPERCASE}${DEVANAGARI}`;
+const CURRENCY = '$€£₹¥';
 
 const LETTERS = new RegExp(`[${LETTER}]+`, 'g');
 const DIGITS = new RegExp(`[${DIGIT}]+`, 'g');
@@ -41,14 +40,6 @@ export const endsWithHyphenatedLetter = createMatcher(
 export const endsWithHyphen = createMatcher(`[${LETTER}${DIGIT}]-$`);
 export const endsWithSentenceMark = createMatcher(/[.!?:।]["'”’»)]?$/);
 export const endsWithPauseMark = createMatcher(/[,;:]$/);
-/** A lowercase word after another word, which excludes the unit in "500 mg". */
-export const endsWithLowercaseWord = createMatcher(
-  `[${LETTER},] [${LOWERCASE}]+$`,
-);
-/** Articles, prepositions and conjunctions are short in every supported language. */
-export const endsWithShortWord = createMatcher(
-  `[${LETTER},] [${LOWERCASE}]{1,3}$`,
-);
 
 export const isQuantity = createMatcher(/^\d{1,4}([.,]\d+)?$/);
 /** "2 tablets" */
