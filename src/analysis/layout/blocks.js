@@ -1,4 +1,11 @@
-import { getLast, getShare, groupBy, groupRuns, sumBy } from './collections';
+import {
+  getLast,
+  getShare,
+  groupBy,
+  groupRuns,
+  partitionBy,
+  sumBy,
+} from './collections';
 import { getBounds, getHeight, getHorizontalGap } from './geometry';
 import { joinCells } from './joinText';
 import {

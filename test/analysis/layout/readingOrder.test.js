@@ -26,12 +26,13 @@ const CHOIR = [
 const joinEach = (...paragraphs) => paragraphs.map(lines => lines.join(' '));
 
 describe('prose', () => {
-  const twoColumns = [
-    createBlock(500, 220, CHOIR),
+  const createTwoColumns = lowerTop => [
+    createBlock(500, lowerTop, CHOIR),
     createBlock(500, 100, BUSES),
-    createBlock(100, 220, MARKET),
+    createBlock(100, lowerTop, MARKET),
     createBlock(100, 100, LIBRARY),
   ];
+  const twoColumns = createTwoColumns(220);
 
   test.each([0, 7, -12, 45, 90, 180, 270])(
     'is read column by column at a rotation of %d degrees',
@@ -44,27 +45,15 @@ describe('prose', () => {
 
   test('starts new columns below a heading that spans them', () => {
     const heading = ['More news from around the town this week'];
-    const blocks = [
-      createBlock(100, 100, LIBRARY),
-      createBlock(100, 260, BUSES),
-      createBlock(500, 100, MARKET),
-      createBlock(500, 260, CHOIR),
-      createBlock(100, 215, heading),
-    ];
+    const blocks = [...createTwoColumns(260), createBlock(100, 215, heading)];
     expect(getParagraphs(blocks)).toEqual(
-      joinEach(LIBRARY, MARKET, heading, BUSES, CHOIR),
+      joinEach(LIBRARY, BUSES, heading, MARKET, CHOIR),
     );
   });
 
   test('starts new columns below a full-width picture', () => {
-    const blocks = [
-      createBlock(100, 100, LIBRARY),
-      createBlock(100, 800, BUSES),
-      createBlock(500, 100, MARKET),
-      createBlock(500, 800, CHOIR),
-    ];
-    expect(getParagraphs(blocks)).toEqual(
-      joinEach(LIBRARY, MARKET, BUSES, CHOIR),
+    expect(getParagraphs(createTwoColumns(800))).toEqual(
+      joinEach(LIBRARY, BUSES, MARKET, CHOIR),
     );
   });
 
@@ -98,12 +87,9 @@ describe('prose', () => {
 
   test('keeps its columns when a heading is level with a number in the next column', () => {
     const blocks = [
-      createBlock(100, 100, LIBRARY),
+      ...createTwoColumns(260),
       createBlock(100, 215, ['Market day']),
-      createBlock(100, 260, MARKET),
-      createBlock(500, 100, BUSES),
       createBlock(600, 215, ['2027']),
-      createBlock(500, 260, CHOIR),
     ];
     expect(getParagraphs(blocks)).toEqual(
       joinEach(LIBRARY, ['Market day'], MARKET, BUSES, ['2027'], CHOIR),
