@@ -29,12 +29,12 @@ export function createCallLog(adapters) {
   logCalls('shareSheet', 'shareText', 'Share', text => ({ text }));
   logCalls(
     'shareSheet',
-    'shareFile',
+    'shareFiles',
     'Share',
-    ({ path, mimeType, caption }) => ({
+    ({ paths, mimeType, caption }) => ({
       text: caption,
-      detail: mimeType,
-      fileUri: adapters.fileSystem.getFileUri(path),
+      detail: `${paths.length} × ${mimeType}`,
+      fileUri: adapters.fileSystem.getFileUri(paths[0]),
     }),
   );
 

@@ -76,8 +76,8 @@
  * @property {(directory: string) => Promise<FileEntry[]>} listFiles Empty for a missing directory.
  * @property {(path: string) => Promise<boolean>} hasFile
  * @property {(path: string) => Promise<number>} getFileSize In bytes.
- * @property {(sourcePath: string, targetPath: string) => Promise<void>} copyFile Overwrites.
- * @property {(sourcePath: string, targetPath: string) => Promise<void>} moveFile Overwrites.
+ * @property {(sourcePath: string, targetPath: string) => Promise<void>} copyFile `targetPath` must
+ *   not exist.
  * @property {(path: string) => Promise<void>} deleteFile Resolves for a missing file.
  *
  * @typedef {{name: string, path: string, modifiedAtMs: number}} FileEntry
@@ -156,8 +156,8 @@
  *
  * @typedef {object} ShareSheet
  * @property {(text: string) => Promise<void>} shareText
- * @property {(file: {path: string, mimeType: string, caption?: string}) => Promise<void>} shareFile
- *   `path` must be inside the cache directory.
+ * @property {(files: {paths: string[], mimeType: string, caption?: string}) => Promise<void>} shareFiles
+ *   Each path must be inside the cache directory.
  */
 
 /**

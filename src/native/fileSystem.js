@@ -12,13 +12,6 @@ async function deleteFile(path) {
   }
 }
 
-// iOS does not overwrite. The target is kept if there is no source to replace it with.
-async function clearTarget(sourcePath, targetPath) {
-  if ((await RNFS.exists(targetPath)) && (await RNFS.exists(sourcePath))) {
-    await deleteFile(targetPath);
-  }
-}
-
 /** @returns {FileSystem} */
 export function createFileSystem() {
   return {
@@ -51,14 +44,6 @@ export function createFileSystem() {
       return size;
     },
 
-    async copyFile(sourcePath, targetPath) {
-      await clearTarget(sourcePath, targetPath);
-      await RNFS.copyFile(sourcePath, targetPath);
-    },
-
-    async moveFile(sourcePath, targetPath) {
-      await clearTarget(sourcePath, targetPath);
-      await RNFS.moveFile(sourcePath, targetPath);
-    },
+    copyFile: (sourcePath, targetPath) => RNFS.copyFile(sourcePath, targetPath),
   };
 }

@@ -11,9 +11,12 @@ export function createShareSheet() {
   return {
     shareText: text => openShareSheet({ message: text }),
 
-    shareFile: ({ path, mimeType, caption }) =>
+    shareFiles: ({ paths, mimeType, caption }) =>
       openShareSheet({
-        url: getFileUri(path),
+        // On Android, `urls` sends ACTION_SEND_MULTIPLE, which fewer apps accept.
+        ...(paths.length === 1
+          ? { url: getFileUri(paths[0]) }
+          : { urls: paths.map(getFileUri) }),
         type: mimeType,
         ...(caption ? { message: caption } : {}),
       }),

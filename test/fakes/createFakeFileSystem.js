@@ -94,10 +94,6 @@ export function createFakeFileSystem({ entries = new Map() } = {}) {
       const { content, size } = readFile(sourcePath);
       writeFile(targetPath, { content, size });
     },
-    async moveFile(sourcePath, targetPath) {
-      writeFile(targetPath, readFile(sourcePath));
-      entries.delete(sourcePath);
-    },
     async deleteFile(path) {
       if (isDirectory(path)) {
         throw createCodedError('EISDIR', `Path ${path} is a directory`);

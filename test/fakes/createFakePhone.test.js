@@ -47,11 +47,11 @@ test('a capture leaves a file for the caller to delete', async () => {
   expect(phone.fileSystem.listPaths()).toEqual([path]);
 });
 
-test('moving a file into a missing directory rejects', async () => {
+test('copying a file into a missing directory rejects', async () => {
   phone.fileSystem.writeFile('/cache/a.jpg');
 
   await expect(
-    adapters.fileSystem.moveFile('/cache/a.jpg', '/documents/images/a.jpg'),
+    adapters.fileSystem.copyFile('/cache/a.jpg', '/documents/images/a.jpg'),
   ).rejects.toMatchObject({ code: 'ENOENT' });
 });
 

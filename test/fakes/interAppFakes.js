@@ -78,12 +78,14 @@ export function createFakeShareSheet(fileSystem) {
       async shareText(text) {
         sharedTexts.push(text);
       },
-      async shareFile(file) {
-        const { cacheDirectory } = fileSystem.adapter;
-        if (!fileSystem.listPaths(cacheDirectory).includes(file.path)) {
-          throw new Error(`Path ${file.path} is not a file in cacheDirectory`);
+      async shareFiles(files) {
+        const cachedPaths = fileSystem.listPaths(
+          fileSystem.adapter.cacheDirectory,
+        );
+        if (!files.paths.every(path => cachedPaths.includes(path))) {
+          throw new Error(`Paths ${files.paths} are not all in cacheDirectory`);
         }
-        sharedFiles.push(file);
+        sharedFiles.push(files);
       },
     },
     sharedTexts,

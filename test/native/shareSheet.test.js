@@ -19,8 +19,8 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
   });
 
   test('shares a file as an encoded URI, with its type and caption', async () => {
-    await shareSheet.shareFile({
-      path: '/cache/Water bill.jpg',
+    await shareSheet.shareFiles({
+      paths: ['/cache/Water bill.jpg'],
       mimeType: 'image/jpeg',
       caption: 'Please check',
     });
@@ -33,9 +33,21 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
     });
   });
 
+  test('shares several files at once', async () => {
+    await shareSheet.shareFiles({
+      paths: ['/cache/1.jpg', '/cache/2.jpg'],
+      mimeType: 'image/jpeg',
+    });
+
+    expect(getNativeOptions().urls).toEqual([
+      'file:///cache/1.jpg',
+      'file:///cache/2.jpg',
+    ]);
+  });
+
   test('sends no message for a file without a caption', async () => {
-    await shareSheet.shareFile({
-      path: '/cache/bill.wav',
+    await shareSheet.shareFiles({
+      paths: ['/cache/bill.wav'],
       mimeType: 'audio/wav',
     });
 

@@ -82,11 +82,6 @@ export function installFileSystemModule(platform) {
     copyFile: async (sourcePath, targetPath) =>
       copyFile(sourcePath, targetPath),
 
-    async moveFile(sourcePath, targetPath) {
-      copyFile(sourcePath, targetPath);
-      files.delete(sourcePath);
-    },
-
     async mkdir(directory) {
       for (let path = directory; path !== '/'; path = posix.dirname(path)) {
         directories.add(path);
