@@ -104,6 +104,7 @@ export function startServices(services) {
   settingsRepository.loadSettings();
   services.contactRepository.loadContacts();
   services.historyRepository.loadIndex();
+  services.readFiles.deleteAbandonedCaptures().catch(ignoreError);
   refreshPhoneState();
 
   return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());

@@ -7,6 +7,7 @@ import { Stepper } from '../../components/common/Stepper';
 import { TopBar } from '../../components/common/TopBar';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useObservable } from '../../hooks/useObservable';
 import { ChevronLeft, ChevronRight } from '../../theme/icons';
 import { SPACING } from '../../theme/metrics';
 import { Magnifier, ZOOM_RANGE } from './Magnifier';
@@ -14,9 +15,12 @@ import { Magnifier, ZOOM_RANGE } from './Magnifier';
 const PhotoScreen = ({ navigation, route }) => {
   const { adapters, readSessions } = useServices();
   const { t, formatPercent } = useLocale();
-  const [photoPaths] = useState(() =>
-    readSessions.openSession(route.params.readId).getPhotoPaths(),
+  const [session] = useState(() =>
+    readSessions.openSession(route.params.readId),
   );
+  // A photo's path changes once it has been stored.
+  useObservable(session);
+  const photoPaths = session.getPhotoPaths();
   const [pageIndex, setPageIndex] = useState(0);
   const [zoom, setZoom] = useState(ZOOM_RANGE.min);
   const pageCount = photoPaths.length;

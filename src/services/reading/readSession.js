@@ -10,8 +10,8 @@ import { addPageToRead } from './readAssembly';
  * @property {'loading' | 'ready' | 'failed'} status
  * @property {Read | null} read
  * @property {Read | null} readBeforeLastPage Set if the last page was added in this session.
- * @property {Record<string, string>} temporaryPaths The cached file of each image added in this
- *   session, by image path.
+ * @property {Record<string, string>} temporaryPaths The cached file of each image that is not
+ *   stored yet, by image path.
  * @property {boolean} isSaveFailed
  */
 
@@ -32,8 +32,26 @@ export function createReadSession(
     setState({ read: { ...getState().read, ...fields } });
 
   async function loadRead(readId) {
+    setState({ status: 'loading' });
     const read = await historyRepository.loadRead(readId).catch(() => null);
     setState({ status: read ? 'ready' : 'failed', read });
+  }
+
+  async function saveRead(read, temporaryPaths) {
+    try {
+      await historyRepository.saveRead(read, temporaryPaths);
+    } catch {
+      setState({ isSaveFailed: true });
+      return;
+    }
+    const unsavedEntries = Object.entries(getState().temporaryPaths).filter(
+      ([imagePath]) => !temporaryPaths[imagePath],
+    );
+    setState({
+      isSaveFailed: false,
+      temporaryPaths: Object.fromEntries(unsavedEntries),
+    });
+    await readFiles.deleteTemporaryFiles(Object.values(temporaryPaths));
   }
 
   function setLastPage(readBeforeLastPage, page) {
@@ -46,10 +64,7 @@ export function createReadSession(
       temporaryPaths[getImagePaths(read).pop()] = page.temporaryImagePath;
     }
     setState({ status: 'ready', read, readBeforeLastPage, temporaryPaths });
-    lastSave = historyRepository.saveRead(read, temporaryPaths).then(
-      () => setState({ isSaveFailed: false }),
-      () => setState({ isSaveFailed: true }),
-    );
+    lastSave = saveRead(read, temporaryPaths);
   }
 
   async function setStarred(starred) {

@@ -3,6 +3,13 @@ import { ignoreError } from '../../utils/errors';
 
 const IMAGE_DIRECTORY_NAME = 'images';
 const OUTGOING_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const CAPTURE_FILE_NAME = /\.(jpe?g|png|webp|heic|tmp)$/i;
+// A younger file may be the share that launched the app.
+const MIN_ABANDONED_CAPTURE_AGE_MS = 60 * 1000;
+
+function getAgeMs(file) {
+  return Date.now() - file.modifiedAtMs;
+}
 
 // Every file name starts with the id of its read: <readId>_<random>.<extension>.
 function createFileName(readId, extension) {
@@ -70,11 +77,21 @@ export function createReadFiles({ fileSystem }) {
   const deleteExpiredOutgoingFiles = () =>
     deleteMatchingFiles(
       outgoingDirectory,
-      file => Date.now() - file.modifiedAtMs >= OUTGOING_FILE_LIFETIME_MS,
+      file => getAgeMs(file) >= OUTGOING_FILE_LIFETIME_MS,
+    );
+
+  /** Deletes the captures that a killed process left in the cache. For use at launch only. */
+  const deleteAbandonedCaptures = () =>
+    deleteMatchingFiles(
+      fileSystem.cacheDirectory,
+      file =>
+        CAPTURE_FILE_NAME.test(file.name) &&
+        getAgeMs(file) >= MIN_ABANDONED_CAPTURE_AGE_MS,
     );
 
   return {
     createOutgoingPath,
+    deleteAbandonedCaptures,
     deleteExpiredOutgoingFiles,
     deleteFilesOfReads,
     deleteImages: imagePaths => deleteFiles(imagePaths.map(resolveImagePath)),
