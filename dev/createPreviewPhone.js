@@ -4,6 +4,7 @@ import { createCallLog } from './createCallLog';
 import { observeCalls } from './observeCalls';
 import { openPersistentMap } from './openPersistentMap';
 import { SCENARIOS } from './scenarios';
+import { seedPhone } from './seedPhone';
 import { createBrowserCamera } from './standIns/camera';
 import { getBrowserLocale } from './standIns/deviceLocale';
 import { createBrowserFileSystem } from './standIns/fileSystem';
@@ -78,7 +79,7 @@ export async function createPreviewPhone(params) {
   );
 
   if (needsSeeding) {
-    await SCENARIOS[scenarioName].seed(phone);
+    await seedPhone(phone, SCENARIOS[scenarioName].seed);
     systemState.set('scenarioName', scenarioName);
     await flushData();
   }

@@ -1,11 +1,7 @@
 import { AppRegistry } from 'react-native';
 import App from '../src/App';
 import { createPreviewPhone } from './createPreviewPhone';
-
-/** A phone has its fonts before the first layout. */
-function loadFonts() {
-  return Promise.all([...document.fonts].map(font => font.load()));
-}
+import { loadFonts } from './loadFonts';
 
 export async function startApp(params) {
   const [phone] = await Promise.all([createPreviewPhone(params), loadFonts()]);

@@ -1,6 +1,5 @@
 import { MAX_IMAGE_SIZE_BYTES } from '../../src/constants/limits';
-import { encodeJpeg } from '../canvas';
-import { drawScene } from '../papers/drawScene';
+import { getPaperPhoto } from '../papers/paperContent';
 import { DEFAULT_PAPER_ID } from '../papers/samplePapers';
 import { createFileRecord } from './fileSystem';
 
@@ -18,7 +17,7 @@ export function createBrowserShareReceiver({ emitImageShare, ...fake }) {
   }
 
   async function emitPaperShare(paperId = DEFAULT_PAPER_ID) {
-    await emitFileShare(await encodeJpeg(drawScene({ paperId })));
+    await emitFileShare(await getPaperPhoto(paperId));
   }
 
   return { ...fake, emitFileShare, emitPaperShare };

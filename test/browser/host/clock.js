@@ -1,0 +1,51 @@
+// Importing this module replaces `Date` and `setTimeout`. Playwright's own clock can only pause every
+// timer, which would also stop React Native's layout events and axe.
+
+const LAUNCH_TIME_MS = new Date(2027, 1, 20, 9, 41).getTime();
+
+/** A timer this long never fires, so toasts and loading states last however slow the machine is. */
+const MIN_SUSPENDED_DELAY_MS = 2000;
+
+/** A timer this short is part of rendering: a layout event, a batch of list rows, a scroll's end. */
+const MAX_RENDER_DELAY_MS = 100;
+
+const { Date: SystemDate, setTimeout, clearTimeout } = window;
+const renderTimers = new Set();
+let offsetMs = 0;
+
+window.Date = class extends SystemDate {
+  constructor(...args) {
+    super(...(args.length > 0 ? args : [Date.now()]));
+  }
+
+  static now() {
+    return SystemDate.now() + offsetMs;
+  }
+};
+
+window.setTimeout = (callback, delayMs = 0, ...args) => {
+  const timer = setTimeout(() => {
+    renderTimers.delete(timer);
+    if (delayMs < MIN_SUSPENDED_DELAY_MS) {
+      callback(...args);
+    }
+  }, delayMs);
+  if (delayMs <= MAX_RENDER_DELAY_MS) {
+    renderTimers.add(timer);
+  }
+  return timer;
+};
+
+window.clearTimeout = timer => {
+  renderTimers.delete(timer);
+  clearTimeout(timer);
+};
+
+/** Sets the date to `LAUNCH_TIME_MS`, from which it keeps running. */
+export function resetClock() {
+  offsetMs = LAUNCH_TIME_MS - SystemDate.now();
+}
+
+export function hasRenderTimers() {
+  return renderTimers.size > 0;
+}

@@ -1,0 +1,32 @@
+// The host page launches the app on a new in-memory phone without reloading, which takes a fraction
+// of the time of a page load. The clock comes first, since libraries keep references to timers.
+import { resetClock } from './clock';
+import '../../../dev/index.css';
+import { AppRegistry } from 'react-native';
+import { loadFonts } from '../../../dev/loadFonts';
+import App from '../../../src/App';
+import { createHostPhone } from './createHostPhone';
+import { getHiddenContentHeight, scrollToEnd } from './elements';
+import { waitUntilIdle } from './waitUntilIdle';
+
+let application = null;
+
+async function launchApp(options) {
+  application?.unmount();
+  resetClock();
+  await loadFonts();
+  window.phone = await createHostPhone(options);
+  application = AppRegistry.runApplication('Papertell', {
+    rootTag: document.getElementById('root'),
+    initialProps: { adapters: window.phone.adapters },
+  });
+}
+
+AppRegistry.registerComponent('Papertell', () => App);
+
+window.host = {
+  getHiddenContentHeight,
+  launchApp,
+  scrollToEnd,
+  waitUntilIdle,
+};

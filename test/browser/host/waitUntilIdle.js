@@ -1,0 +1,36 @@
+import { hasRenderTimers } from './clock';
+
+const IDLE_FRAME_COUNT = 2;
+
+function isRendering() {
+  return (
+    hasRenderTimers() ||
+    document.getAnimations().some(isFiniteAnimation) ||
+    [...document.images].some(image => !image.complete)
+  );
+}
+
+function isFiniteAnimation({ effect, playState }) {
+  return playState === 'running' && effect.getTiming().iterations < Infinity;
+}
+
+/** Resolves after consecutive frames with no change to the document and none pending. */
+export async function waitUntilIdle() {
+  let idleFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    idleFrameCount = 0;
+  });
+  observer.observe(document.body, {
+    attributes: true,
+    characterData: true,
+    childList: true,
+    subtree: true,
+  });
+  while (idleFrameCount < IDLE_FRAME_COUNT) {
+    await new Promise(requestAnimationFrame);
+    // A background task runs after the frame's resize observers and any render that React has queued.
+    await window.scheduler.postTask(() => {}, { priority: 'background' });
+    idleFrameCount = isRendering() ? 0 : idleFrameCount + 1;
+  }
+  observer.disconnect();
+}

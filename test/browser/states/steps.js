@@ -1,0 +1,52 @@
+// Each function returns a step: an async function of a `HostPage`.
+
+export const pressControl = (key, role) => app =>
+  app.getControl(key, role).click();
+
+export const fillField =
+  (key, text, role = 'textbox') =>
+  app =>
+    app.getControl(key, role).fill(text);
+
+export const waitForMessage = key => app => app.getMessage(key).waitFor();
+
+export const emitShare = share => app =>
+  app.evaluateOnPhone(
+    (phone, event) => phone.shareReceiver.emitShare(event),
+    share,
+  );
+
+export const controlPhone = callback => app => app.evaluateOnPhone(callback);
+
+export const injectFault = fault => app =>
+  app.evaluateOnPhone((phone, newFault) => phone.injectFault(newFault), fault);
+
+/** Opens the newest read of `kind` in Past reads. */
+export const pressRead = kind => app => app.getReadCard(kind).click();
+
+export const longPressRead = kind => async app => {
+  await app.getReadCard(kind).hover();
+  await app.page.mouse.down();
+  await app.page.getByRole('dialog').waitFor();
+  await app.page.mouse.up();
+};
+
+export const speakWords = wordCount => async app => {
+  await app.page.getByTestId('spoken-word').waitFor();
+  for (let index = 0; index < wordCount; index += 1) {
+    await app.waitUntilIdle();
+    await app.evaluateOnPhone(phone => phone.speechEngine.speakNextWord());
+  }
+};
+
+/** A virtualised list grows as it scrolls, so this repeats until the message is mounted. */
+export const scrollToMessage = key => async app => {
+  await app.waitUntilIdle();
+  while (!(await app.getMessage(key).isVisible())) {
+    await app.callHost('scrollToEnd');
+    await app.waitUntilIdle();
+  }
+  await app
+    .getMessage(key)
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+};
