@@ -1,8 +1,9 @@
 import { foldText } from './foldText';
 import { getSentenceRules } from './lexicons/index';
 
-// A run of non-space characters. Indic and Urdu terminators end it even without a space.
-const CHUNK = /[^\s।॥۔؟]+(?:[।॥۔؟]+["'”’»)\]]*)?|[।॥۔؟]+["'”’»)\]]*/g;
+// A run of non-space characters. Indic and Urdu terminators end it even without a space, except
+// for an Urdu full stop before a digit, which is a decimal point.
+const CHUNK = /(?=\S)[^\s।॥۔؟]*(?:۔[\d۰-۹][^\s।॥۔؟]*)*(?:[।॥۔؟]+["'”’»)\]]*)?/g;
 const LINE_BREAK = /\r\n|[\n\r\u2028]/g;
 const OPENERS = new Set('"\'“‘„‚«»([¿¡,');
 const CLOSERS = new Set('"\'”“’‘»«)]');

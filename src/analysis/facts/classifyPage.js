@@ -14,6 +14,10 @@ function isTotalLabel({ field }) {
   return hasAnyTag(field.keyword, ['total', 'grandTotal']);
 }
 
+function isPlainBalance({ field, isQualified }) {
+  return hasTag(field.keyword, 'balance') && !isQualified;
+}
+
 function countBillGroups(page, totals) {
   // "Due" alone is a due-date keyword only before a date.
   const hasDueDateLabel = page.terms.some(
@@ -23,7 +27,7 @@ function countBillGroups(page, totals) {
   );
   return countTrue([
     totals.some(isTotalLabel),
-    totals.some(total => total.isAmountDue),
+    totals.some(total => total.isAmountDue || isPlainBalance(total)),
     hasDueDateLabel || findDueDateCandidates(page).length > 0,
     findAccountFields(page).length > 0,
   ]);
@@ -37,7 +41,7 @@ function hasStrength({ phrases }) {
 }
 
 /** Food packs, letters and pharmacy receipts use a medicine label's words without being one. */
-function countMedicineGroups(page, totals) {
+function countMedicineGroups(page, totals, minCount) {
   const groupCount = countTrue([
     includesTag(page.terms, 'form'),
     page.lines.some(hasStrength),
@@ -45,7 +49,9 @@ function countMedicineGroups(page, totals) {
     includesTag(page.terms, 'expiry'),
   ]);
   const isLetter = page.lines.some(line => hasTag(line.terms[0], 'salutation'));
-  if (groupCount === 0 || isLetter || includesTag(page.terms, 'nutrition')) {
+  // Food is the only group left, and finding it takes a second pass over the page.
+  const canReachMinCount = groupCount + 1 >= minCount;
+  if (!canReachMinCount || isLetter || includesTag(page.terms, 'nutrition')) {
     return 0;
   }
   const statements = splitStatements(page);
@@ -71,9 +77,9 @@ function countMedicineGroups(page, totals) {
 export function classifyPage(page) {
   const totals = findTotalCandidates(page);
   const billGroupCount = countBillGroups(page, totals);
-  const medicineGroupCount = countMedicineGroups(page, totals);
-  if (Math.max(billGroupCount, medicineGroupCount) < MIN_GROUP_COUNT) {
-    return 'other';
+  const minCount = Math.max(billGroupCount, MIN_GROUP_COUNT);
+  if (countMedicineGroups(page, totals, minCount) >= minCount) {
+    return 'medicine';
   }
-  return medicineGroupCount >= billGroupCount ? 'medicine' : 'bill';
+  return billGroupCount >= MIN_GROUP_COUNT ? 'bill' : 'other';
 }

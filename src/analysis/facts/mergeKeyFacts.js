@@ -1,6 +1,8 @@
-import { foldPhrase } from '../lexicons/index';
+import { foldText } from '../foldText';
 import { createKeyFacts, FACT_DETAILS } from './keyFacts';
 import { WITHHELD_DOSE_FACTS } from './medicine/doseFacts';
+
+const WORD_FINAL_MARKS = /[.,।](?= |$)/g;
 
 function hasBoth(field, first, second) {
   return first[field] !== null && second[field] !== null;
@@ -25,8 +27,12 @@ function mergeFact(field, first, second) {
 
 /** Returns the timing that contains the other, as when two photos of one label overlap. */
 function findCompleteTiming(timings) {
-  return timings.find(timing =>
-    timings.every(other => foldPhrase(timing).includes(foldPhrase(other))),
+  // The spaces keep "5 ml" from matching inside "2.5 ml".
+  const texts = timings.map(
+    timing => ` ${foldText(timing).replace(WORD_FINAL_MARKS, '')} `,
+  );
+  return timings.find((_, index) =>
+    texts.every(text => texts[index].includes(text)),
   );
 }
 

@@ -26,7 +26,7 @@ export const de = {
     currency: `Franken, SFr = CHF`,
     creditMark: `Guthaben, Haben`,
     multiplier: `Tsd, Mio, Millionen`,
-    unit: `Stück, Stk, Artikel, Liter, Minuten, Punkte`,
+    unit: `Stück, Stk, Artikel, Liter, Minuten, Punkte, Uhr`,
   },
   bill: {
     amountDue: `
@@ -53,7 +53,7 @@ export const de = {
       bezahlt, gezahlt, bereits, abzüglich, abzgl, Zahlungen, Anzahlung, Anzahlungen, Abschläge,
       Vorauszahlungen, Rabatt, Nachlass, Gutschein`,
     rounding: `Rundung, Rundungsdifferenz`,
-    tender: `bar, gegeben, Rückgeld, zurück, Wechselgeld`,
+    tender: `bar, gegeben, Rückgeld, zurück, Wechselgeld, Bargeld`,
     late: `nach dem, nach Fälligkeit, nach Ablauf, Verzug, verspäteter, Säumniszuschlag`,
     early: `Skonto, mit Skonto`,
     credit: `
@@ -68,11 +68,11 @@ export const de = {
     paymentTerms: `Zahlungsbedingung, Zahlungsbedingungen`,
     payVerb: `
       überweisen, zahlen, bezahlen, begleichen, Zahlung, Überweisung, ohne Abzug, ohne Abschlag,
-      ohne Skonto`,
+      ohne Skonto, Tagen netto, Tage netto, rein netto`,
     debitVerb: `abgebucht, buchen, Abbuchung, eingezogen, ziehen, Einzug, Lastschrift`,
     deadline: `bis, bis zum, spätestens, spätestens am, spätestens zum`,
     onDate: `am, zum, ab dem`,
-    otherDate: `Lieferung, Ablesung, Abschlag`,
+    otherDate: `Lieferung, Ablesung, Abschlag, nicht, berücksichtigt`,
     customerNumber: `
       Kundennummer, Kunden-Nr, Kd-Nr, Kundenkonto, Kunden-ID, Vertragskonto, Vertragskontonummer,
       Debitorennummer`,
@@ -101,6 +101,8 @@ export const de = {
     salutation: `sehr geehrte, sehr geehrter, liebe, lieber, guten Tag, mit freundlichen Grüßen`,
   },
   directions: {
+    purpose: `gegen, für`,
+    count: `einmal = 1; zweimal = 2; dreimal = 3; viermal = 4; fünfmal = 5`,
     number: `
       halbe, eine halbe = 0.5; ein, eine, einen = 1; zwei = 2; drei = 3; vier = 4; fünf = 5;
       sechs = 6; sieben = 7; acht = 8; neun = 9; zehn = 10; elf = 11; zwölf = 12; vierzehn = 14;
@@ -141,7 +143,8 @@ export const de = {
       maximal, maximale, höchstens, bis zu, mehr als, Höchstdosis, Tageshöchstdosis, überschreiten`,
     minimum: `mindestens, mind`,
     condition: `bei, wenn, falls, sofern, sobald, im Falle`,
-    qualifier: `außer, während, innerhalb, Abstand, heute, zusätzlich, ggf, verteilt`,
+    qualifier: `
+      außer, während, innerhalb, Abstand, heute, zusätzlich, ggf, verteilt, bisher, bisherige`,
     dateBound: `bis, bis zum, ab, ab dem, vom`,
     negation: `nicht, nie, niemals, kein, keine, keinesfalls, vermeiden`,
     stop: `absetzen, abgesetzt, beenden, pausieren, pausiert`,
@@ -153,7 +156,7 @@ export const de = {
       Arzt, Ärztin, Apotheker, aufsuchen, lagern, aufbewahren, haltbar, Anbruch, nach Anbruch,
       nach dem Öffnen, enthält, Alkohol, Schwangerschaft, geöffnet, Abgabe, Packung`,
     and: `und, u., sowie`,
-    or: `oder, bzw`,
+    or: `oder, bzw, od.`,
     rangeWord: `bis`,
     article: `der, dem, den, die, einer, einem, jeder`,
     preposition: `am, an, in, im, ins, auf, gegen`,
@@ -163,6 +166,8 @@ export const de = {
     neutral: `
       je, jeweils, Sie, bitte, Hinweis, Erwachsene, Wasser, Glas, Flüssigkeit, ausreichend,
       reichlich, etwas, unzerkaut, schlucken, dünn, Auge, Augen, jedes, beide, Schmerzen, Fieber,
-      vor Gebrauch, vor Licht, nach Anweisung, nicht zerkauen, nicht teilen, dann absetzen`,
+      vor Gebrauch, vor Licht, nach Anweisung, nicht zerkauen, nicht teilen, dann absetzen, viel,
+      ganz, Haut, betroffene, Stelle, Stellen, linke, rechte, Ohr, Nasenloch, regelmäßig,
+      zur gleichen Zeit, vorzugsweise`,
   },
 };

@@ -3,11 +3,11 @@ export const en = {
     abbreviations: `
       Mr., Mrs., Ms., Messrs., Dr., Prof., Rev., Hon., Capt., Col., Gen., Lt., Sgt., Gov., Mt.,
       Smt., Shri., Sh., Pvt., Govt., Dept., Opp., e.g., i.e., vs., approx., incl., excl., Attn.,
-      Acct., Amt., Bal., Prev., Cust., Tot., Adj., Cap., Mfg., Mfd., Exp., Lic., Tab., Tabs., Inj.,
-      Syp., Rs., Qty., Tel., Ph., Ref., B.No., P.O.`,
+      Acct., Amt., Bal., Prev., Cust., Tot., Adj., Mfg., Mfd., Exp., Lic., Inj., Syp., Rs., Qty.,
+      Tel., Ph., Ref., B.No., P.O.`,
     trailingAbbreviations: `
       etc., Co., Corp., Inc., Ltd., Bros., Jr., Sr., St., Rd., Ave., Blvd., Ph.D., oz., lb., lbs.,
-      hr., hrs., tsp., tbsp.`,
+      hr., hrs., tsp., tbsp., tab., tabs., cap., caps.`,
     numberAbbreviations: `
       No., Nos., N°., Apt., Ste., Ext., Fig., Vol., Sec., Art., pp., Dt., max., min., Jan., Feb.,
       Mar., Apr., Jun., Jul., Aug., Sep., Sept., Oct., Nov., Dec., Mon., Tue., Wed., Thu., Fri.,
@@ -40,13 +40,17 @@ export const en = {
     multiplier: `thousand, million, billion, lakh, lakhs, crore`,
     unit: `
       %, kWh, kW, kVA, therms, CCF, units, gallons, litres, liters, kg, GB, MB, minutes, mins, item,
-      items, pcs, points, miles`,
+      items, pcs, points, miles, am, pm`,
   },
   bill: {
+    notAccount: `
+      customer service, customer services, customer care, customer support, account manager`,
+    partialPrefix: `sub, minimum, min, previous, past`,
     amountDue: `
-      due, dues, payable, to pay, to be paid, please pay, pay this amount, you owe, owed, owing,
-      outstanding, residual, remaining balance, balance remaining, by due date, before due date,
-      within due date, till due date, up to due date, patient responsibility, your responsibility`,
+      due, dues, payable, to pay, to be paid, please pay, pay this amount, you owe, by due date,
+      before due date, within due date, till due date, up to due date, patient responsibility,
+      your responsibility, your share, patient balance`,
+    debt: `outstanding, remaining balance, balance remaining, owed, owing, residual`,
     grandTotal: `
       grand total, invoice total, total invoice, final total, final amount, new balance,
       statement balance, rounded total, total rounded`,
@@ -56,8 +60,8 @@ export const en = {
     balance: `balance, bal`,
     amountWord: `amount, amt, charges, sum`,
     notTotal: `
-      subtotal, sub ttl, minimum, min, excl, excluding, exclusive, ex, qty, quantity, number of,
-      usage, consumption, used, weight, hours, saving, savings, saved, limit, available, instalment,
+      subtotal, sub ttl, excl, excluding, exclusive, ex, qty, quantity, number of, usage,
+      consumption, used, weight, hours, saving, savings, saved, limit, available, instalment,
       installment, enclosed, estimated, estimate, interest, fee, fees, tip, taxable, insured,
       assured, credits, debits, year to date, YTD, per month`,
     otherPeriod: `
@@ -83,8 +87,8 @@ export const en = {
       account is in credit`,
     paidNotice: `paid in full, paid with thanks, fully paid, status paid, invoice paid`,
     bankStatement: `
-      bank statement, withdrawals, paid in, paid out, money in, money out, savings account,
-      checking account statement, current account statement, payslip`,
+      bank statement, withdrawals, paid out, money in, money out, savings account,
+      checking account statement, current account statement, payslip, total deposits`,
     dueDate: `
       due, payable, due date, date due, due dt, pay by, please pay by, pay by date, pay before,
       last date, last date of payment, last date for payment, last day to pay, payment deadline,
@@ -98,7 +102,8 @@ export const en = {
     deadline: `by, before, on or before, no later than, not later than, until, if paid by`,
     onDate: `on, on or after, on or around, on or about, on or just after, scheduled for`,
     otherDate: `
-      as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection, was`,
+      as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection, was,
+      service is due, delivery, not, paid, received`,
     customerNumber: `
       CA no, CA number, K no, BP no, customer account, consumer account, contract account,
       your account number, your account no, billing account`,
@@ -114,7 +119,7 @@ export const en = {
       payment to, payable to`,
     filler: `
       the, your, is, are, of, in, for, this, now, net, new, bill, invoice, sales, price, order,
-      date, only, please`,
+      date, only, please, nil, none, zero`,
   },
   medicine: {
     form: `
@@ -138,6 +143,8 @@ export const en = {
       dear, yours sincerely, yours faithfully, sincerely, kind regards, to whom it may concern`,
   },
   directions: {
+    of: `of`,
+    purpose: `for, to, to reduce, to increase`,
     number: `
       half, half a = 0.5; one = 1; one and a half = 1.5; two = 2; three = 3; four = 4; five = 5;
       six = 6; seven = 7; eight = 8; nine = 9; ten = 10; eleven = 11; twelve = 12; fourteen = 14;
@@ -165,26 +172,27 @@ export const en = {
     at: `at`,
     clock: `am, pm, o'clock`,
     meal: `
-      food, meal, meals, mealtimes, eating, a snack, food or milk, milk or food, meal or snack,
-      food or a meal, breakfast, lunch, dinner, supper, evening meal`,
+      meal, meals, mealtimes, eating, a snack, food or milk, milk or food, meal or snack,
+      food or a meal, breakfast, lunch, dinner, supper, evening meal, food`,
     before: `before, just before, prior to`,
     after: `after, just after, following`,
     with: `with, during`,
     without: `without`,
     food: `regardless of meals, regardless of food = either`,
-    emptyStomach: `empty stomach`,
+    emptyStomach: `empty stomach, when your stomach is empty`,
     for: `for, for a further, for another, duration, course, course of`,
     first: `first`,
     then: `
       then, thereafter, followed by, after that, afterwards, reduce, reducing, decrease, increase,
       increasing, taper`,
-    asNeeded: `needed, required, necessary, prn, sos, on demand`,
+    asNeeded: `needed, required, necessary, prn, sos, on demand, occasionally`,
     irregular: `
       weekly, a week, per week, biweekly, fortnightly, a fortnight, monthly, a month, per month,
       yearly, a year, alternate, alternating, every other, qod, weekdays, weekends, single dose,
       stat`,
     cycle: `
-      cycle, repeat after, repeat in, repeat every, days off, week off, day break, tablet-free`,
+      cycle, repeat after, repeat in, repeat every, days off, week off, day break, tablet-free,
+      of each month, of every month`,
     maximum: `
       maximum, max, up to, more than, no more than, not more than, exceed, exceeding, at most`,
     minimum: `at least, minimum, a minimum of`,
@@ -192,7 +200,7 @@ export const en = {
       if, when, whenever, unless, in case, in the event, at onset, at the onset, at the first sign`,
     qualifier: `
       as, except, apart, while, during, within, prior, per, today, tonight, tomorrow, extra,
-      additional, another, again, plus, skip, omit`,
+      additional, another, again, plus, skip, omit, previous, previously, old, was, instead, now`,
     dateBound: `until, till, from, starting`,
     negation: `not, don't, never, avoid, no food`,
     stop: `
@@ -224,6 +232,9 @@ export const en = {
       until the course is finished, complete the course, finish the course, then stop, and stop,
       shake well, before use, after use, after each use, do not crush, do not chew,
       do not crush or chew, do not chew or crush, do not exceed the stated dose, throughout the day,
-      not to be taken by mouth, prescription required`,
+      not to be taken by mouth, prescription required, topically, topical, transdermal, rectally,
+      vaginally, subcutaneously, subcutaneous, sublingual, sublingually, nasal, nasally, route,
+      under the tongue, spacer, sparingly, liberally, gently, thin layer, scalp, face, regularly,
+      constipation, nausea, cough, allergy, heart, sleep, please, adult, for a month, do`,
   },
 };

@@ -32,10 +32,11 @@ export const es = {
     unit: `unidades, uds, artículos, litros, minutos, puntos`,
   },
   bill: {
+    partialPrefix: `mínimo`,
     amountDue: `
-      a pagar, por pagar, a abonar, a ingresar, a cancelar, a cargar, adeudado, deuda total,
-      total deuda, importe pendiente, total pendiente, saldo pendiente, pendiente de pago,
-      saldo deudor, pago total, pago para no generar intereses`,
+      a pagar, por pagar, a abonar, a ingresar, a cancelar, a cargar, importe pendiente,
+      pendiente de pago, pago total, pago para no generar intereses`,
+    debt: `deuda total, total deuda, saldo pendiente, saldo deudor, total pendiente, adeudado`,
     grandTotal: `
       total factura, total de la factura, importe factura, importe de la factura,
       importe de su factura, gran total, total general, saldo actual, saldo al corte`,
@@ -43,8 +44,8 @@ export const es = {
     balance: `saldo, pendiente, resto`,
     amountWord: `importe, monto, valor, suma`,
     notTotal: `
-      mínimo, base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro,
-      límite de crédito, disponible, intereses, propina, cuota, estimado`,
+      base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro, límite de crédito,
+      disponible, intereses, propina, cuota, estimado`,
     otherPeriod: `anterior, anteriores, próximo, próxima, vencido, vencida, atrasado, último pago`,
     tax: `IVA, IGIC, IGV, ITBIS, impuesto, impuestos`,
     including: `incluido, incluye, con, IVA incluido, IVA incl, impuestos incluidos`,
@@ -75,7 +76,7 @@ export const es = {
       débito automático`,
     deadline: `antes de, antes del, hasta, hasta el, a más tardar el, antes del día, hasta el día`,
     onDate: `el, el día, a partir del`,
-    otherDate: `emisión, corte, suspensión, lectura, contrato, CAE, CESP`,
+    otherDate: `emisión, corte, suspensión, lectura, contrato, CAE, CESP, recibido, realizado`,
     customerNumber: `cuenta contrato, cuenta cliente, NIC, NIS`,
     customer: `cliente, abonado, suscriptor, usuario, socio`,
     account: `cuenta, cta`,
@@ -109,6 +110,8 @@ export const es = {
       atentamente`,
   },
   directions: {
+    of: `de`,
+    purpose: `para`,
     number: `
       medio, media = 0.5; un, una, uno = 1; dos = 2; tres = 3; cuatro = 4; cinco = 5; seis = 6;
       siete = 7; ocho = 8; nueve = 9; diez = 10; once = 11; doce = 12; catorce = 14; quince = 15;
@@ -149,7 +152,7 @@ export const es = {
     maximum: `máximo, máxima, máx, hasta, más de, exceder, exceda, superar, supere, sobrepasar`,
     minimum: `al menos, por lo menos, mínimo`,
     condition: `si, cuando, en caso`,
-    qualifier: `excepto, salvo, menos, mientras, durante, según, hoy, adicional`,
+    qualifier: `excepto, salvo, menos, mientras, durante, según, hoy, adicional, anterior`,
     dateBound: `desde, hasta el, a partir del`,
     negation: `no, nunca, ni, evite, evitar`,
     stop: `suspender, suspenda, suspendido, deje de, dejar de, interrumpir, interrumpa`,
@@ -172,6 +175,8 @@ export const es = {
     neutral: `
       se, debe, es, este, medicamento, tratamiento, adultos, vía, boca, agua, vaso, ojo, ojos,
       cada ojo, oído, zona afectada, dolor, fiebre, misma hora, y suspender, hasta terminar,
-      antes de usar, según indicación, sin masticar, no masticar`,
+      antes de usar, según indicación, sin masticar, no masticar, otro, otra, entero, entera,
+      abundante, poco, capa fina, piel, ambos, derecho, izquierdo, fosa nasal, debajo de la lengua,
+      preferentemente, preferiblemente, seguidos`,
   },
 };

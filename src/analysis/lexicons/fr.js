@@ -29,7 +29,8 @@ export const fr = {
   bill: {
     amountDue: `
       à payer, à régler, à verser, à acquitter, à prélever, montant dû, total dû, solde dû,
-      somme due, reste dû, restant dû, montant prélevé, montant exigible`,
+      somme due, reste dû, montant prélevé, montant exigible`,
+    debt: `restant dû`,
     grandTotal: `
       total TTC, montant TTC, facture TTC, total général, total facture, total de la facture,
       montant de la facture, montant de votre facture, montant de la présente facture`,
@@ -68,7 +69,7 @@ export const fr = {
       sera débitée`,
     deadline: `avant le, au plus tard le, jusqu'au, d'ici le, pour le`,
     onDate: `le, à partir du, vers le`,
-    otherDate: `émission, émise, relevé, contrat, coupure`,
+    otherDate: `émission, émise, relevé, contrat, coupure, pas, reçu, effectué`,
     customerNumber: `compte client, compte de contrat`,
     customer: `client, abonné, adhérent, usager`,
     account: `compte`,
@@ -76,7 +77,7 @@ export const fr = {
       n° de contrat, n° contrat, numéro de contrat, référence contrat, n° d'abonnement`,
     numberWord: `numéro, n°, référence, réf, identifiant`,
     bankDetail: `banque, bancaire, bancaires, RIB, guichet, virement, bénéficiaire`,
-    filler: `de, du, le, la, votre, est, en, facture, à, d', l'`,
+    filler: `de, du, le, la, votre, est, en, facture, à, d', l', date d'`,
   },
   medicine: {
     form: `
@@ -95,6 +96,8 @@ export const fr = {
     salutation: `cher, chère, chers, madame monsieur, bonjour, cordialement, veuillez agréer`,
   },
   directions: {
+    of: `de`,
+    purpose: `pour, contre`,
     number: `
       demi, un demi, une demi = 0.5; un, une = 1; deux = 2; trois = 3; quatre = 4; cinq = 5;
       six = 6; sept = 7; huit = 8; neuf = 9; dix = 10; onze = 11; douze = 12; quatorze = 14;
@@ -131,7 +134,8 @@ export const fr = {
     minimum: `au moins`,
     condition: `si, s'il, quand, lorsque, en cas`,
     qualifier: `
-      sauf, pendant, lors, selon, dès, tant que, aujourd'hui, demain, veille, supplémentaire`,
+      sauf, pendant, lors, selon, dès, tant que, aujourd'hui, demain, veille, supplémentaire,
+      ancienne, précédente`,
     dateBound: `jusqu'au, à partir du`,
     negation: `ne, pas, jamais, ni, éviter, évitez`,
     stop: `arrêter, arrêtez, arrêté, arrêt, cesser, cessez, interrompre, suspendre, ne plus`,
@@ -154,6 +158,7 @@ export const fr = {
       ce, être, médicament, traitement, adulte, adultes, voie, orale, sous-cutanée, bouche, avaler,
       eau, d'eau, verre, grand, œil, yeux, chaque œil, chaque narine, oreille, peau, douleur,
       douleurs, fièvre, même heure, puis arrêter, avant emploi, avant usage, sans croquer,
-      ne pas croquer, ne pas avaler`,
+      ne pas croquer, ne pas avaler, entier, couche mince, zone à traiter, droit, gauche,
+      sous la langue, inhalée, cutanée, nasale, de préférence, soit, bd`,
   },
 };

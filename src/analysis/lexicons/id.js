@@ -78,6 +78,7 @@ export const id = {
     salutation: `dengan hormat, kepada yth, yth, hormat kami`,
   },
   directions: {
+    purpose: `untuk`,
     number: `
       setengah = 0.5; satu = 1; dua = 2; tiga = 3; empat = 4; lima = 5; enam = 6; tujuh = 7;
       delapan = 8; sembilan = 9; sepuluh = 10; sebelas = 11; dua belas = 12; empat belas = 14;
@@ -134,6 +135,7 @@ export const id = {
     doseUnit: `sendok, sendok takar, sendok teh, sendok makan, sdt, sdm, bungkus, semprot`,
     neutral: `
       obat, ini, harus, dewasa, air, putih, mata, telinga, kanan, kiri, nyeri, demam, habiskan,
-      dihabiskan, sampai habis, hingga habis, kocok dahulu, sebelum dipakai, sesuai petunjuk`,
+      dihabiskan, sampai habis, hingga habis, kocok dahulu, sebelum dipakai, sesuai petunjuk,
+      secara teratur, rutin, tipis, kulit, ditelan, utuh, segelas`,
   },
 };

@@ -29,9 +29,9 @@ export const pt = {
     unit: `unidades, itens, artigos, litros, minutos, pontos`,
   },
   bill: {
-    amountDue: `
-      a pagar, devido, em dívida, a debitar, saldo devedor, valor do documento, valor documento,
-      valor do boleto`,
+    partialPrefix: `mínimo`,
+    amountDue: `a pagar, devido, a debitar, valor do documento, valor documento, valor do boleto`,
+    debt: `saldo devedor, em dívida`,
     grandTotal: `
       total da fatura, total desta fatura, total da sua fatura, valor da fatura, total da factura,
       total da conta, valor da conta, total da nota, total geral, total do documento`,
@@ -39,8 +39,8 @@ export const pt = {
     balance: `saldo, restante`,
     amountWord: `valor, montante, importância`,
     notTotal: `
-      mínimo, sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela,
-      parcelas, parcelado, parcelamento, financiado, encargos, aproximado, gorjeta`,
+      sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela, parcelas,
+      parcelado, parcelamento, financiado, encargos, aproximado, gorjeta`,
     otherPeriod: `anterior, anteriores, próximo, próxima, próximas, vencido, vencidas`,
     tax: `IVA, ICMS, ISS, IPI, IOF, PIS, COFINS, imposto, impostos, tributos`,
     including: `incluído, incluindo, inclui, com, c/ IVA, IVA incluído`,
@@ -62,7 +62,7 @@ export const pt = {
     debitVerb: `debitado, debitada, débito automático, débito direto, será cobrado`,
     deadline: `até, até o dia, até ao dia, até dia, até a`,
     onDate: `em, no dia, dia, a partir de`,
-    otherDate: `emissão, leitura, corte, contrato, processamento`,
+    otherDate: `emissão, leitura, corte, contrato, processamento, não, recebido, efetuado`,
     customerNumber: `conta contrato, conta cliente, seu código`,
     customer: `cliente, assinante, consumidor`,
     account: `conta`,
@@ -92,6 +92,8 @@ export const pt = {
       prezado, prezada, prezados, caro, cara, querido, querida, exmo, exma, atenciosamente`,
   },
   directions: {
+    of: `de`,
+    purpose: `para`,
     number: `
       meio, meia = 0.5; um, uma = 1; dois, duas = 2; três = 3; quatro = 4; cinco = 5; seis = 6;
       sete = 7; oito = 8; nove = 9; dez = 10; onze = 11; doze = 12; catorze, quatorze = 14;
@@ -130,7 +132,8 @@ export const pt = {
       máximo, máxima, máx, até, mais de, mais que, exceder, exceda, ultrapassar, ultrapasse`,
     minimum: `pelo menos, no mínimo, mínimo`,
     condition: `se, quando, caso, em caso`,
-    qualifier: `exceto, salvo, menos, enquanto, durante, conforme, hoje, amanhã, crise, crises`,
+    qualifier: `
+      exceto, salvo, menos, enquanto, durante, conforme, hoje, amanhã, crise, crises, anterior`,
     dateBound: `desde, a partir de`,
     negation: `não, nunca, nem, evite, evitar`,
     stop: `suspender, suspenda, suspenso, pare de, parar de, interromper, interrompa`,
@@ -151,6 +154,8 @@ export const pt = {
     neutral: `
       deve, ser, este, medicamento, tratamento, adultos, uso, contínuo, interno, via, boca, água,
       copo, olho, olhos, cada olho, cada narina, ouvido, dor, febre, mesmo horário, e suspender,
-      até terminar, antes de usar, conforme orientação, sem mastigar, não mastigar`,
+      até terminar, antes de usar, conforme orientação, sem mastigar, não mastigar, outro, outra,
+      inteiro, inteira, bastante, camada fina, pele, área afetada, ambos, direito, esquerdo,
+      preferencialmente, de preferência, seguidos`,
   },
 };

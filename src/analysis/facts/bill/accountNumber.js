@@ -1,4 +1,4 @@
-import { findFields, reportAgreedValue } from '../parsing/fields';
+import { findFields, getRowTerms, reportAgreedValue } from '../parsing/fields';
 import {
   hasAnyTag,
   hasTag,
@@ -19,8 +19,11 @@ const BANK_DETAIL_ROW_DISTANCE = 2;
 // An optional prefix of capitals, then groups with a digit that are joined by one separator.
 const IDENTIFIER =
   /^(?:[A-Z]{1,4}[-/ ]?)?\d[A-Z\d]*(?:[-/.][A-Z\d]+| \d[A-Z\d]*)*/;
-// Masked digits, decimals, or a letter O that may be a zero.
-const DOUBTFUL_IDENTIFIER = /XX|^\d+\.\d\d$|O\d|\dO/;
+// Masked digits, an IBAN, decimals, or a letter O that may be a zero.
+const DOUBTFUL_IDENTIFIER = /XX|^[A-Z]{2}\d\d(?: ?\w){14}|^\d+\.\d\d$|O\d|\dO/;
+// The N of "N3348" is part of the identifier, although "N°" is a label.
+const LETTER_AND_DIGIT = /^[A-Z]\d$/;
+const SHORT_FINAL_GROUP = /(?:^| )\d{1,4}$/;
 const MASK = /[*•…]/;
 const IDENTIFIER_CONTINUATION =
   /^(?:[-/]?[a-z*•?]|,\d| ?[-/] ?\d| [*•]| XX|-$)/;
@@ -45,20 +48,22 @@ function isAccountLabel(field) {
   return hasNumberWord(field) || isBareLabel;
 }
 
-function isBankAccount(page, { keyword, rowIndex }, bankRowIndexes) {
-  if (!hasTag(keyword, 'account')) {
-    return false;
-  }
-  for (
-    let offset = -BANK_DETAIL_ROW_DISTANCE;
-    offset <= BANK_DETAIL_ROW_DISTANCE;
-    offset++
-  ) {
-    if (bankRowIndexes.has(rowIndex + offset)) {
-      return true;
-    }
-  }
-  return false;
+function isLetterhead(row, rowIndex) {
+  const terms = getRowTerms(row);
+  return (
+    rowIndex === 0 &&
+    terms.some(isUnknownWord) &&
+    !includesTag(terms, 'account', 'payVerb', 'digits', 'amount')
+  );
+}
+
+function isBankAccount({ keyword, rowIndex }, hasBankDetailByRow) {
+  const start = Math.max(0, rowIndex - BANK_DETAIL_ROW_DISTANCE);
+  const end = rowIndex + BANK_DETAIL_ROW_DISTANCE + 1;
+  return (
+    hasTag(keyword, 'account') &&
+    hasBankDetailByRow.slice(start, end).includes(true)
+  );
 }
 
 function matchIdentifier(page, start, end) {
@@ -81,7 +86,7 @@ function readIdentifier(page, { value, valueLine, after }) {
   const runsIntoText =
     isUnknownWord(next) &&
     next.gap === ' ' &&
-    /(?:^| )\d{1,4}$/.test(identifier);
+    SHORT_FINAL_GROUP.test(identifier);
   const isDoubtful =
     runsIntoText ||
     identifier.length === MAX_LENGTH ||
@@ -94,28 +99,26 @@ function readIdentifier(page, { value, valueLine, after }) {
   return isDoubtful ? null : identifier;
 }
 
-/** Returns the labels of the customer's account, with or without a value. */
-export function findAccountFields(page) {
-  const startsIdentifier = (term, line) =>
+function startsIdentifier(page, term, line) {
+  return (
     !isOtherValue(term) &&
     !hasTag(term, 'numberWord') &&
-    matchIdentifier(page, term.start, line.end) !== undefined;
-  const startsPrefixedIdentifier = term =>
-    term.text.length === 1 &&
-    /^[A-Z]\d/.test(page.source.slice(term.start, term.end + 1));
-  const bankRowIndexes = new Set(
-    page.rows.flatMap((row, index) =>
-      row.some(line => includesTag(line.terms, 'bankDetail')) ? [index] : [],
-    ),
+    matchIdentifier(page, term.start, line.end) !== undefined
   );
-  return findFields(
-    page,
-    KEYWORD_RANKING.flat(),
-    (term, line) =>
-      startsIdentifier(term, line) || startsPrefixedIdentifier(term),
-  ).filter(
-    field =>
-      isAccountLabel(field) && !isBankAccount(page, field, bankRowIndexes),
+}
+
+/** Returns the labels of the customer's account, with or without a value. */
+export function findAccountFields(page) {
+  // A bank in the letterhead is the sender, not the payee's bank.
+  const hasBankDetailByRow = page.rows.map(
+    (row, index) =>
+      !isLetterhead(row, index) && includesTag(getRowTerms(row), 'bankDetail'),
+  );
+  const isValue = (term, line) =>
+    startsIdentifier(page, term, line) ||
+    LETTER_AND_DIGIT.test(page.source.slice(term.start, term.end + 1));
+  return findFields(page, KEYWORD_RANKING.flat(), isValue).filter(
+    field => isAccountLabel(field) && !isBankAccount(field, hasBankDetailByRow),
   );
 }
 

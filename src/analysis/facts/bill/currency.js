@@ -35,25 +35,17 @@ function isIsoCode(currency) {
   return !(currency in CURRENCY_FAMILIES);
 }
 
-function listAmountCurrencies(terms) {
-  return filterByTag(terms, 'amount').flatMap(
-    term => term.tags.amount.currencies,
+function listCurrencies(terms) {
+  return filterByTag(terms, 'amount', 'currency').flatMap(
+    ({ tags }) => tags.amount?.currencies ?? [tags.currency],
   );
-}
-
-function listLoneCurrencies(terms) {
-  return filterByTag(terms, 'currency').map(term => term.tags.currency);
 }
 
 /** The codes that the page prints and the phone's region must leave one member of the family. */
 function resolveFamily(family, page) {
   const codesByRegion = CURRENCY_FAMILIES[family];
   const members = Object.values(codesByRegion);
-  const codes = [
-    ...listAmountCurrencies(page.terms),
-    ...listLoneCurrencies(page.terms),
-    codesByRegion[page.region],
-  ];
+  const codes = [...listCurrencies(page.terms), codesByRegion[page.region]];
   return getUniqueValue(codes.filter(code => members.includes(code)));
 }
 
@@ -61,10 +53,9 @@ function resolveFamily(family, page) {
 export function findCurrency(field, page) {
   const currencies =
     [
-      listAmountCurrencies([field.value]),
-      listLoneCurrencies([...field.before, ...field.between]),
-      listAmountCurrencies(page.terms),
-      listLoneCurrencies(page.terms),
+      listCurrencies([field.value]),
+      listCurrencies([...field.before, ...field.between]),
+      listCurrencies(page.terms),
     ].find(list => list.length > 0) ?? [];
   const codes = currencies.filter(isIsoCode);
   return getUniqueValue(

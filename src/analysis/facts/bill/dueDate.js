@@ -1,7 +1,7 @@
 import { resolveDate } from '../parsing/dateOrder';
 import { findFields, reportAgreedValue } from '../parsing/fields';
 import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
-import { startsInLowerCase } from '../parsing/tokens';
+import { CLAUSE_BREAK, startsInLowerCase } from '../parsing/tokens';
 
 const LABEL_TAGS = [
   'dueDate',
@@ -14,8 +14,7 @@ const LABEL_TAGS = [
   'payVerb',
 ];
 const EXCLUDING_TAGS = ['late', 'early', 'otherPeriod', 'otherDate'];
-const MAX_CLAUSE_TERM_COUNT = 16;
-const CLAUSE_BREAK = /[,;]/;
+const MAX_CLAUSE_TERM_COUNT = 20;
 
 function isDate(term) {
   return hasTag(term, 'date');
@@ -26,13 +25,24 @@ function takeAfterLastDate(terms) {
   return terms.slice(terms.map(isDate).lastIndexOf(true) + 1);
 }
 
+/** Matches the rest of "payable by 10.02.2027 with 2% discount". */
+function hasDiscountSuffix({ after }) {
+  const endIndex = after.findIndex(term => CLAUSE_BREAK.test(term.gap));
+  return includesTag(
+    endIndex === -1 ? after : after.slice(0, endIndex),
+    'early',
+  );
+}
+
 function findLabelledDates(page) {
   return findFields(page, ['dueDate'], isDate)
     .filter(
-      ({ value, before, between }) =>
-        value &&
-        between.every(term => hasAnyTag(term, LABEL_TAGS)) &&
-        !includesTag(takeAfterLastDate(before), ...EXCLUDING_TAGS),
+      field =>
+        field.value &&
+        field.between.every(term => hasAnyTag(term, LABEL_TAGS)) &&
+        !includesTag(takeAfterLastDate(field.before), ...EXCLUDING_TAGS) &&
+        !hasDiscountSuffix(field) &&
+        !isDate(field.after[0]),
     )
     .map(({ value, isReliable }) => ({ term: value, isReliable }));
 }
@@ -55,7 +65,7 @@ function startsClause(page, index) {
   );
 }
 
-function getClause(page, index) {
+function findClauseRange(page, index) {
   const { terms } = page;
   let start = index;
   while (
@@ -73,49 +83,68 @@ function getClause(page, index) {
   ) {
     end += 1;
   }
-  return {
-    before: terms.slice(start, index),
-    after: terms.slice(index + 1, end),
-  };
+  return { start, end };
 }
 
-/** Matches "pay … by DATE", "will be debited on DATE" and "DATE तक भुगतान करें". */
-function isPaymentClause({ before, after }) {
-  const clause = [...before, ...after];
-  const preposition = before
+function getPreposition({ before }) {
+  return before
     .filter(term => !hasAnyTag(term, ['weekday', 'shortWeekday']))
     .pop();
-  const isDeadline =
-    hasTag(preposition, 'deadline') || hasTag(after[0], 'deadlineSuffix');
-  const isPayment =
-    isDeadline &&
-    includesTag(clause, 'payVerb', 'amountDue', 'dueDate', 'paymentTerms');
-  const isDebit =
-    (isDeadline || hasTag(preposition, 'onDate')) &&
-    includesTag(clause, 'debitVerb');
-  return (isPayment || isDebit) && !includesTag(clause, ...EXCLUDING_TAGS);
 }
 
-function findDatesInProse(page) {
+function hasDeadline(clause) {
+  return (
+    hasTag(getPreposition(clause), 'deadline') ||
+    hasTag(clause.after[0], 'deadlineSuffix')
+  );
+}
+
+/** Matches "pay … by DATE" and "DATE तक भुगतान करें". */
+function isPaymentClause(clause) {
+  return (
+    hasDeadline(clause) &&
+    includesTag(clause.terms, 'payVerb', 'amountDue', 'dueDate', 'paymentTerms')
+  );
+}
+
+/** Matches "will be debited on DATE". */
+function isDebitClause(clause) {
+  return (
+    (hasDeadline(clause) || hasTag(getPreposition(clause), 'onDate')) &&
+    includesTag(clause.terms, 'debitVerb')
+  );
+}
+
+/** Returns each date of the page with its clause, unless the clause is about another date. */
+function findDateClauses(page) {
   const reliabilities = page.lines.flatMap(line =>
     line.terms.map(() => line.isReliable),
   );
-  return page.terms.flatMap((term, index) => {
-    const clause = isDate(term) && getClause(page, index);
-    if (!clause || !isPaymentClause(clause)) {
-      return [];
-    }
-    const isReliable = reliabilities
-      .slice(index - clause.before.length, index + clause.after.length + 1)
-      .every(Boolean);
-    return [{ term, isReliable }];
-  });
+  const dateIndexes = [...page.terms.keys()].filter(index =>
+    isDate(page.terms[index]),
+  );
+  return dateIndexes
+    .map(index => {
+      const { start, end } = findClauseRange(page, index);
+      return {
+        term: page.terms[index],
+        terms: page.terms.slice(start, end),
+        before: page.terms.slice(start, index),
+        after: page.terms.slice(index + 1, end),
+        isReliable: reliabilities.slice(start, end).every(Boolean),
+      };
+    })
+    .filter(({ terms }) => !includesTag(terms, ...EXCLUDING_TAGS));
 }
 
-/** Returns the dates with a due-date label or, failing that, those in a sentence about paying. */
+/** Returns the dates by which to pay or, failing those, the dates of a direct debit. */
 export function findDueDateCandidates(page) {
-  const labelledDates = findLabelledDates(page);
-  return labelledDates.length > 0 ? labelledDates : findDatesInProse(page);
+  const clauses = findDateClauses(page);
+  const deadlines = [
+    ...findLabelledDates(page),
+    ...clauses.filter(isPaymentClause),
+  ];
+  return deadlines.length > 0 ? deadlines : clauses.filter(isDebitClause);
 }
 
 /** @returns {import('../keyFacts').Findings} */

@@ -1,20 +1,11 @@
 import { formatCents, isMoney } from '../parsing/amounts';
-import { findFields } from '../parsing/fields';
-import { filterByTag, hasAnyTag, includesTag } from '../parsing/terms';
+import { findFields, getRowTerms } from '../parsing/fields';
+import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
 import { findCurrency } from './currency';
-import {
-  dropInclusions,
-  EXCLUDING_TAGS,
-  findTotalCandidates,
-  RANKS,
-} from './totalCandidates';
+import { findRemainingCents } from './remainingAmount';
+import { findTotalCandidates, RANKS } from './totalCandidates';
 
-const MAX_ADJUSTMENT_ROW_COUNT = 4;
 const OTHER_LABEL_TAGS = ['dueDate', 'customerNumber', 'numberWord'];
-
-function getRowTerms(row) {
-  return row.flatMap(line => line.terms);
-}
 
 function getCents(candidate) {
   return candidate.amount?.cents ?? null;
@@ -23,7 +14,7 @@ function getCents(candidate) {
 /** A label without a value competes only as an amount due, so that no lesser total replaces it. */
 function selectBestRanked(candidates) {
   const competitors = candidates.filter(
-    ({ amount, rank }) => amount || rank === RANKS.amountDue,
+    ({ amount, rank }) => amount || rank >= RANKS.debt,
   );
   const bestRank = competitors.reduce(
     (rank, candidate) => Math.max(rank, candidate.rank),
@@ -32,24 +23,36 @@ function selectBestRanked(candidates) {
   return competitors.filter(({ amount, rank }) => amount && rank === bestRank);
 }
 
-/** Returns the candidate with the largest amount, unless a doubtful one could be larger. */
+function isLegible(candidate) {
+  return candidate.field.isReliable && getCents(candidate) !== null;
+}
+
+/**
+ * Returns the candidate with the largest amount. Returns none if an illegible one could be larger,
+ * or if the amounts may be sections of the bill or prices for different dates.
+ */
 function selectLargest(candidates) {
   const maxCents = candidates.reduce(
     (cents, candidate) => Math.max(cents, getCents(candidate)),
     0,
   );
-  const isLegible = candidate =>
-    candidate.field.isReliable && getCents(candidate) !== null;
-  const largest = candidates.filter(
-    candidate => getCents(candidate) === maxCents,
+  const rivals = candidates.filter(
+    candidate => getCents(candidate) !== maxCents,
   );
-  const hasDoubtfulRival = candidates.some(
-    candidate => getCents(candidate) !== maxCents && !isLegible(candidate),
+  const isWinner = candidate =>
+    getCents(candidate) === maxCents &&
+    isLegible(candidate) &&
+    (rivals.length === 0 || !candidate.isQualified);
+  const winners = rivals.every(isLegible) ? candidates.filter(isWinner) : [];
+  return (
+    winners.find(({ amount }) => amount.currencies.length > 0) ?? winners[0]
   );
-  return hasDoubtfulRival ? undefined : largest.find(isLegible);
 }
 
-function hasLargerCharge(page, cents) {
+function hasLargerCharge(page, { cents, currencies }) {
+  const isLarger = amount =>
+    amount.cents > cents &&
+    new Set([...currencies, ...amount.currencies]).size <= 1;
   return page.rows
     .map(getRowTerms)
     .filter(
@@ -57,53 +60,8 @@ function hasLargerCharge(page, cents) {
         !includesTag(terms, 'tender', 'deduction', 'otherPeriod', 'late'),
     )
     .some(terms =>
-      terms.some(term => isMoney(term) && term.tags.amount.cents > cents),
+      terms.some(term => isMoney(term) && isLarger(term.tags.amount)),
     );
-}
-
-/**
- * Follows rounding, deductions and tax under the total to the amount that they leave.
- *
- * @returns {?{cents: number, isReliable: boolean}} Null unless that amount is printed.
- */
-function findAdjustedTotal(page, { field, amount }) {
-  const start = field.rowIndex + 1;
-  let results = [amount.cents];
-  for (const row of page.rows.slice(start, start + MAX_ADJUSTMENT_ROW_COUNT)) {
-    const terms = getRowTerms(row);
-    const cents = filterByTag(terms, 'amount').pop()?.tags.amount.cents ?? null;
-    const label = dropInclusions(terms);
-    if (
-      cents !== amount.cents &&
-      results.includes(cents) &&
-      !includesTag(label, ...EXCLUDING_TAGS)
-    ) {
-      return { cents, isReliable: row.every(line => line.isReliable) };
-    }
-    if (includesTag(label, 'rounding')) {
-      results = results.flatMap(result => [result - cents, result + cents]);
-    } else if (includesTag(label, 'deduction')) {
-      results = results.map(result => result - cents);
-    } else if (includesTag(label, 'tax')) {
-      results = results.flatMap(result => [result, result + cents]);
-    }
-  }
-  return null;
-}
-
-/** Whether a balance under a plain total says that another amount is owed. Change is no balance. */
-function hasLaterBalance(page, winner, candidates) {
-  const laterRows = page.rows.slice(winner.field.rowIndex);
-  const isTillReceipt = laterRows.some(row =>
-    includesTag(getRowTerms(row), 'tender'),
-  );
-  return candidates.some(
-    ({ field, amount, isAmountDue }) =>
-      field.rowIndex > winner.field.rowIndex &&
-      amount?.isMoney &&
-      amount.cents !== winner.amount.cents &&
-      (isAmountDue || (field.keyword.tags.balance && !isTillReceipt)),
-  );
 }
 
 /** Whether the paper prints "Due date - …", which shows that its spaced dash is not a minus. */
@@ -118,22 +76,21 @@ function isPlausible(page, { amount, rank }) {
   if (amount.sign === 'dash' && !usesDashSeparator(page)) {
     return false;
   }
-  if (rank < RANKS.amountDue && includesTag(page.terms, 'bankStatement')) {
-    return false;
-  }
-  return rank > RANKS.weak || !hasLargerCharge(page, amount.cents);
+
+  return rank > RANKS.weak || !hasLargerCharge(page, amount);
 }
 
 /** Whether the sender owes the customer. A credit above the amount due is already part of it. */
 function isCredit(page, best) {
   const dueRowIndex =
-    best.filter(({ rank }) => rank === RANKS.amountDue).pop()?.field.rowIndex ??
-    -1;
+    best.filter(({ rank }) => rank >= RANKS.debt).pop()?.field.rowIndex ?? -1;
   const hasCreditBalance = findFields(page, ['credit'], isMoney).some(
-    ({ before, between, value, line, rowIndex }) =>
+    ({ keyword, before, between, value, line, rowIndex }) =>
       rowIndex > dueRowIndex &&
       !includesTag([...before, ...between], 'otherPeriod') &&
-      (value ? value.tags.amount.cents !== 0 : line.terms.length === 1),
+      (value
+        ? value.tags.amount.cents !== 0
+        : line.terms.length === 1 || hasTag(keyword, 'creditMark')),
   );
   const isSettled =
     best.length > 0 && best.every(({ amount }) => amount.cents === 0);
@@ -153,19 +110,15 @@ export function findTotal(page) {
     return { total: null, dueDate: null };
   }
   const winner = selectLargest(best);
-  if (!winner || !isPlausible(page, winner)) {
-    return {};
-  }
-  const adjusted = findAdjustedTotal(page, winner);
-  const isDoubtful = adjusted
-    ? !adjusted.isReliable
-    : winner.rank < RANKS.amountDue &&
-      hasLaterBalance(page, winner, candidates);
-  if (isDoubtful) {
+  const cents =
+    winner && isPlausible(page, winner)
+      ? findRemainingCents(page, winner, candidates)
+      : null;
+  if (cents === null) {
     return {};
   }
   return {
-    total: formatCents((adjusted ?? winner.amount).cents),
+    total: formatCents(cents),
     currency: findCurrency(winner.field, page),
     isAmountDue: winner.isAmountDue && !includesTag(page.terms, 'paidNotice'),
   };

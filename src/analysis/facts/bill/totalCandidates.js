@@ -1,5 +1,9 @@
 import { isMoney } from '../parsing/amounts';
-import { findFields } from '../parsing/fields';
+import {
+  findAdjoiningLabels,
+  findFields,
+  getRowTerms,
+} from '../parsing/fields';
 import {
   hasAnyTag,
   hasTag,
@@ -13,13 +17,21 @@ import {
  * @property {import('../parsing/amounts').Amount} [amount] Absent if the label has no value.
  * @property {number} rank
  * @property {boolean} isAmountDue
+ * @property {boolean} isQualified Whether a word, a date or a heading may limit what it covers.
  */
 
 /** `weak` is a label that may name a part of the bill, such as "Amount" or "Total electricity". */
-export const RANKS = { weak: 0, total: 1, grandTotal: 2, amountDue: 3 };
+export const RANKS = {
+  weak: 0,
+  total: 1,
+  grandTotal: 2,
+  debt: 3,
+  amountDue: 4,
+};
 
 export const EXCLUDING_TAGS = [
   'notTotal',
+  'partialPrefix',
   'otherPeriod',
   'tax',
   'unit',
@@ -29,22 +41,26 @@ export const EXCLUDING_TAGS = [
   'early',
 ];
 
-const KEYWORD_TAGS = [
+export const TOTAL_KEYWORD_TAGS = [
   'amountDue',
+  'debt',
   'grandTotal',
   'total',
   'balance',
   'amountWord',
 ];
+const DATE_PART_TAGS = ['monthName', 'deadline', 'onDate', 'amount', 'digits'];
 const MAX_COLUMN_COUNT = 6;
 
-/** A bare integer counts only at the end of its line: "Total 3 items 12.50" is not 3. */
-export function isAmountValue(term, line) {
+/** A bare integer must end its line and be no part of a date: "Total 3 items", "due March 3". */
+function isAmountValue(term, { terms }) {
+  const isFinalInteger =
+    hasTag(term, 'amount') &&
+    term === terms[terms.length - 1] &&
+    !term.gap.includes('(');
   return (
     isMoney(term) ||
-    (hasTag(term, 'amount') &&
-      term === line.terms[line.terms.length - 1] &&
-      !term.gap.includes('('))
+    (isFinalInteger && !hasAnyTag(terms[terms.length - 2], DATE_PART_TAGS))
   );
 }
 
@@ -57,14 +73,17 @@ export function dropInclusions(terms) {
 function isExcluded(field, label) {
   const hasLateSuffix =
     includesTag(field.after, 'late', 'early') && !field.after.some(isMoney);
-  return hasLateSuffix || includesTag(label, 'credit', ...EXCLUDING_TAGS);
+  const isLate = includesTag([...field.context, ...field.between], 'late');
+  return (
+    isLate || hasLateSuffix || includesTag(label, 'credit', ...EXCLUDING_TAGS)
+  );
 }
 
 /** "Due" and "payable" label an amount only when no date follows, or with "total" or "amount". */
 function isDateLabel({ keyword, between, value }, label) {
   return (
     hasTag(keyword, 'dueDate') &&
-    (!value || includesTag(between, 'date')) &&
+    (!isMoney(value) || includesTag(between, 'date')) &&
     !includesTag(label, 'total', 'grandTotal', 'amountWord', 'balance')
   );
 }
@@ -73,12 +92,8 @@ function isDateLabel({ keyword, between, value }, label) {
 function listColumnAmounts(field, page) {
   const row = page.rows[field.rowIndex];
   const start = row.indexOf(field.valueLine) + 1;
-  const cells = field.isBelow ? [] : row.slice(start, start + MAX_COLUMN_COUNT);
-  const terms = [
-    field.value,
-    ...field.after,
-    ...cells.flatMap(cell => cell.terms),
-  ];
+  const cells = start === 0 ? [] : row.slice(start, start + MAX_COLUMN_COUNT);
+  const terms = [field.value, ...field.after, ...getRowTerms(cells)];
   const endIndex = terms.findIndex(term => !hasTag(term, 'amount'));
   const columns = terms
     .slice(0, endIndex === -1 ? terms.length : endIndex)
@@ -88,20 +103,43 @@ function listColumnAmounts(field, page) {
   );
 }
 
+/** A total's largest column includes the others. "Due 45.00 50.00" and "due 12 x 45.00" are unclear. */
+function selectAmount(amounts, label) {
+  const [largest] = [...amounts].sort((a, b) => b.cents - a.cents);
+  const isUnclear =
+    label[label.length - 1].text === 'x' ||
+    amounts.some(amount => amount.cents !== largest.cents);
+  return largest && isUnclear && includesTag(label, 'amountDue')
+    ? { ...largest, cents: null }
+    : largest;
+}
+
 function getRank(field, label, amounts) {
   if (label.some(isUnknownWord) || amounts.length > 1) {
     return RANKS.weak;
   }
-  if (includesTag(label, 'amountDue')) {
-    return RANKS.amountDue;
-  }
-  if (includesTag(label, 'grandTotal')) {
-    return RANKS.grandTotal;
+  const tag = ['amountDue', 'debt', 'grandTotal'].find(name =>
+    includesTag(label, name),
+  );
+  if (tag) {
+    return RANKS[tag];
   }
   // "Total" above a value may head a column of items, and a bare integer may be a count.
   const isCertain =
     includesTag(label, 'total') && !field.isBelow && amounts[0]?.isMoney;
   return isCertain ? RANKS.total : RANKS.weak;
+}
+
+/** Detects a label that wraps in a narrow column, such as "Minimum" above "Amount Due". */
+function hasExcludingLine({ above, below }) {
+  const hasPrefix =
+    hasTag(above[above.length - 1], 'partialPrefix') &&
+    !above.some(isUnknownWord);
+  const hasSuffix =
+    hasTag(below[0], 'late') &&
+    includesTag(below, 'dueDate') &&
+    !below.some(isUnknownWord);
+  return hasPrefix || hasSuffix;
 }
 
 function createCandidate(field, page) {
@@ -110,21 +148,38 @@ function createCandidate(field, page) {
     field.keyword,
     ...dropInclusions(field.between),
   ];
-  if (isExcluded(field, label) || isDateLabel(field, label)) {
+  const adjoining = findAdjoiningLabels(page, field, isAmountValue);
+  if (
+    isExcluded(field, label) ||
+    isDateLabel(field, label) ||
+    hasExcludingLine(adjoining)
+  ) {
     return null;
   }
   const amounts = field.value ? listColumnAmounts(field, page) : [];
+  if (
+    !amounts[0]?.isMoney &&
+    hasAnyTag(field.keyword, ['balance', 'amountWord'])
+  ) {
+    return null;
+  }
   return {
     field,
-    amount: [...amounts].sort((a, b) => b.cents - a.cents)[0],
+    amount: selectAmount(amounts, label),
     rank: getRank(field, label, amounts),
-    isAmountDue: includesTag(label, 'amountDue'),
+    isAmountDue: includesTag(label, 'amountDue', 'debt'),
+    isQualified:
+      label.some(isUnknownWord) ||
+      includesTag(label, 'date') ||
+      includesTag(adjoining.above, 'late', 'otherPeriod'),
   };
 }
 
 /** @returns {TotalCandidate[]} Every label that may name the bill's total, top to bottom. */
 export function findTotalCandidates(page) {
-  return findFields(page, KEYWORD_TAGS, isAmountValue)
+  // The totals and balances of a bank statement are not charges.
+  const isBankStatement = includesTag(page.terms, 'bankStatement');
+  return findFields(page, TOTAL_KEYWORD_TAGS, isAmountValue)
     .filter(
       field =>
         !field.between.some(term =>
@@ -132,5 +187,7 @@ export function findTotalCandidates(page) {
         ),
     )
     .map(field => createCandidate(field, page))
-    .filter(Boolean);
+    .filter(
+      candidate => candidate && (candidate.isAmountDue || !isBankStatement),
+    );
 }

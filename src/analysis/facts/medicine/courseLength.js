@@ -5,16 +5,11 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import { SCHEDULE_TAGS } from './statements';
+import { DAYS_PER_WEEK } from './doseGrammar';
+import { hasVaryingDose, SCHEDULE_TAGS } from './statements';
 
 const MAX_COURSE_DAYS = 366;
-const DOSING_TAGS = [
-  'dose',
-  'measure',
-  'number',
-  'irregular',
-  ...SCHEDULE_TAGS,
-];
+const DOSING_TAGS = ['dose', 'measure', 'irregular', ...SCHEDULE_TAGS];
 // What may precede a duration without "for". After "in" or "within", it is not the course.
 const COURSE_CONTEXT_TAGS = [
   ...DOSING_TAGS,
@@ -31,24 +26,30 @@ const RELATIVE_TAGS = [
   'afterSuffix',
   'maximum',
   'or',
-  'qualifier',
-  'irregular',
 ];
 
-function getDayCount(term, previous, next) {
+/** Returns the day count of the period at `index`, or null if it may not be the course. */
+function getDayCount(terms, index) {
+  const { course, duration } = terms[index].tags;
+  const previous = terms[index - 1];
+  const next = terms[index + 1];
   if (hasAnyTag(next, RELATIVE_TAGS) && !hasTag(next, 'then')) {
     return null;
   }
-  if (hasTag(term, 'course')) {
-    return hasAnyTag(previous, ['maximum', 'minimum'])
-      ? null
-      : term.tags.course;
+  if (course === undefined) {
+    const followsDose = !previous || hasAnyTag(previous, COURSE_CONTEXT_TAGS);
+    return followsDose &&
+      !isUnknownWord(next) &&
+      !hasAnyTag(next, ['aside', 'irregular'])
+      ? duration
+      : null;
   }
-  const isCourse =
-    (!previous || hasAnyTag(previous, COURSE_CONTEXT_TAGS)) &&
-    !isUnknownWord(next) &&
-    !hasTag(next, 'aside');
-  return isCourse ? term.tags.duration : null;
+  // "For 3 days each week", "leave on for 7 days" and "if fever lasts for 3 days".
+  const isPartOfWeek = course < DAYS_PER_WEEK && hasTag(next, 'irregular');
+  const hasOtherSubject =
+    isUnknownWord(previous) ||
+    hasAnyTag(previous, ['maximum', 'minimum', 'preposition', 'aside']);
+  return isPartOfWeek || hasOtherSubject ? null : course;
 }
 
 /** Splits the directions at each "then". Returns the terms and the day counts of each step. */
@@ -61,9 +62,7 @@ function splitSteps(directions) {
       if (hasTag(term, 'then')) {
         steps.push({ terms: [], dayCounts: [] });
       } else if (hasAnyTag(term, ['course', 'duration'])) {
-        step.dayCounts.push(
-          getDayCount(term, terms[index - 1], terms[index + 1]),
-        );
+        step.dayCounts.push(getDayCount(terms, index));
       }
     });
   }
@@ -84,12 +83,14 @@ export function findCourseLength(directions) {
   const isClosed = step =>
     step.dayCounts.length === 1 &&
     step.dayCounts[0] !== null &&
+    !hasVaryingDose(step.terms) &&
     filterByTag(step.terms, 'frequency', 'perDay').length <=
       (isTaper ? 1 : 2) &&
     (!isTaper || includesTag(step.terms, ...DOSING_TAGS));
-  // "For the first 3 days" implies a further step.
+  // "For the first 3 days", "on day 1" and "today" imply a further step.
   const isPartial =
-    includesTag(terms, 'cycle') || (!isTaper && includesTag(terms, 'first'));
+    includesTag(terms, 'cycle', 'day', 'week', 'qualifier', 'dateBound') ||
+    (!isTaper && includesTag(terms, 'first'));
   const days = steps.reduce((sum, step) => sum + step.dayCounts[0], 0);
   const isValid =
     !isPartial &&

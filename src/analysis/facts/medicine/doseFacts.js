@@ -1,11 +1,8 @@
-import {
-  filterByTag,
-  getUniqueValue,
-  includesTag,
-  isUnknownWord,
-} from '../parsing/terms';
+import { RECOGNITION_LANGS } from '../../../constants/languages';
+import { filterByTag, includesTag, isUnknownWord } from '../parsing/terms';
 import { findCourseLength } from './courseLength';
 import { findDosesPerDay } from './dosesPerDay';
+import { findFood } from './food';
 import { IRREGULAR_TAGS, SCHEDULE_TAGS, splitStatements } from './statements';
 
 export const WITHHELD_DOSE_FACTS = {
@@ -15,14 +12,22 @@ export const WITHHELD_DOSE_FACTS = {
   days: null,
 };
 
-const FOOD_DOUBT_TAGS = [
-  'negation',
-  'optional',
-  'before',
-  'after',
-  'beforeSuffix',
-  'afterSuffix',
+const TICK_BOX = /[☐☑☒□✓✔]|\[[ x]\]/i;
+const DIRECTION_TAGS = [
+  'dose',
+  'measure',
+  'number',
+  'food',
+  'emptyStomach',
+  'course',
+  'duration',
+  ...SCHEDULE_TAGS,
+  ...IRREGULAR_TAGS,
 ];
+// A bracket, or the decimal mark of ".5 ml".
+const OPENING_MARK = /(?:^|\s)([(.,])$/;
+const WORD_HYPHENATION = /([a-zà-ÿ])-\n([a-zà-ÿ])/g;
+const CLOSING_MARKS = /^\)?[.!।:]?/;
 const PACK_LINE_TAGS = ['expiry', 'packLabel', 'date', 'strengthUnit'];
 
 function getRange({ terms }) {
@@ -72,44 +77,14 @@ function isLegible({ lines }, directions) {
   });
 }
 
-function findFood(directions) {
-  const relations = directions.flatMap(({ terms }) => {
-    // "Take with food if it upsets your stomach" and "Take antacids after food" are not the rule.
-    const isAside =
-      !includesTag(terms, 'dose', 'measure', 'irregular', ...SCHEDULE_TAGS) &&
-      (includesTag(terms, 'condition') || terms.some(isUnknownWord));
-    const isDoubtful =
-      isAside ||
-      terms.some(
-        term => !term.tags.then && includesTag([term], ...FOOD_DOUBT_TAGS),
-      );
-    return filterByTag(terms, 'food').map(term =>
-      isDoubtful ? 'either' : term.tags.food,
-    );
-  });
-  if (relations.length === 0) {
-    return {};
-  }
-  const needsEmptyStomach = directions.some(
-    ({ terms }) =>
-      includesTag(terms, 'emptyStomach') && !includesTag(terms, 'negation'),
-  );
-  const food = getUniqueValue(
-    needsEmptyStomach ? [...relations, 'before'] : relations,
-  );
-  return { food: food === 'either' ? null : food };
-}
-
-/** Returns the directions as printed, with the punctuation that encloses each statement. */
-function quoteDirections({ printed }, directions) {
-  return directions
-    .map(statement => {
-      const { start, end } = getRange(statement);
-      const opener = printed[start - 1] === '(' ? '(' : '';
-      const closer = /^\)?[.!।:]?/.exec(printed.slice(end, end + 2))[0];
-      return opener + printed.slice(start, end) + closer;
-    })
-    .join(' ')
+/** Returns the statement as printed, with the punctuation attached to its ends. */
+function quoteStatement({ printed }, statement) {
+  const { start, end } = getRange(statement);
+  const opener =
+    OPENING_MARK.exec(printed.slice(Math.max(0, start - 2), start))?.[1] ?? '';
+  const closer = CLOSING_MARKS.exec(printed.slice(end, end + 2))[0];
+  return `${opener}${printed.slice(start, end)}${closer}`
+    .replace(WORD_HYPHENATION, '$1$2')
     .replace(/\s+/g, ' ');
 }
 
@@ -120,15 +95,29 @@ export function findDoseFacts(page) {
   if (directions.length === 0) {
     return {};
   }
+  // "If found, return to …" has a condition but says nothing about the dose.
+  if (!directions.some(({ terms }) => includesTag(terms, ...DIRECTION_TAGS))) {
+    return { dosesPerDay: null };
+  }
   const hasRole = role => directions.some(statement => statement.role === role);
-  if (hasRole('cancellation') || hasConflict(statements, directions)) {
+  // In a language without a lexicon, a qualifier beside English directions would go unnoticed.
+  const hasLexicon = RECOGNITION_LANGS.includes(page.lang);
+  const isForm = TICK_BOX.test(page.printed);
+  if (
+    !hasLexicon ||
+    isForm ||
+    hasRole('cancellation') ||
+    hasConflict(statements, directions)
+  ) {
     return WITHHELD_DOSE_FACTS;
   }
   if (!isLegible(page, directions)) {
     return hasRole('restriction') ? { dosesPerDay: null, timing: null } : {};
   }
   return {
-    timing: quoteDirections(page, directions),
+    timing: directions
+      .map(statement => quoteStatement(page, statement))
+      .join(' '),
     ...findDosesPerDay(statements),
     ...findFood(directions),
     ...findCourseLength(directions),

@@ -5,7 +5,7 @@
  */
 
 const HOURS_PER_DAY = 24;
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 const MAX_MULTIPLIED_DOSE = 2;
 const MIN_PACK_SIZE = 6;
 const MEAL_RELATIONS = ['before', 'after', 'with'];
@@ -56,7 +56,7 @@ const QUANTITY_RULES = [
 ];
 
 const SCHEDULE_RULES = [
-  ['count|number or|rangeWord count', () => ({ irregular: true })],
+  ['count|number or|and|rangeWord count', () => ({ irregular: true })],
   ['count perDay|everyDay', ({ count }) => ({ frequency: count })],
   ['everyDay? perDay|everyDay count', (_, { count }) => ({ frequency: count })],
   [
@@ -107,6 +107,7 @@ const SCHEDULE_RULES = [
 const ALTERNATIVE_RULES = [
   ['food|emptyStomach or food|emptyStomach', () => ({ food: 'either' })],
   [`food or ${RELATION}|beforeSuffix|afterSuffix`, () => ({ food: 'either' })],
+  ['food offset', food => food],
   // "2 hari sekali" is "once in two days".
   ['duration count', () => ({ irregular: true })],
   // "5 jours sur 7".

@@ -1,9 +1,10 @@
-import { hasAnyTag, hasTag, mergeTerms } from '../parsing/terms';
+import { hasAnyTag, hasTag } from '../parsing/terms';
 
 const MIN_SLOT_COUNT = 3;
 const MAX_SLOT_COUNT = 4;
 const MAX_SLOT_DOSE = 4;
 const MAX_DENOMINATOR = 4;
+const MIN_TENS = 20;
 const DECIMAL_MARK = /^[.,]$/;
 const SLOT_SEPARATOR = /^ ?[-+—] ?$/;
 const RANGE_SEPARATOR = /^ ?[-~/—] ?$|^-\n$/;
@@ -30,6 +31,31 @@ function matchCompoundNumber(terms, index) {
     second.tags.number <= MAX_DENOMINATOR;
   return isFraction
     ? { length: 2, tags: { number: first.tags.number / second.tags.number } }
+    : null;
+}
+
+/** Matches "twenty five" and "treinta y uno". */
+function matchNumberWords(terms, index) {
+  const isNumberWord = term =>
+    hasTag(term, 'number') && !hasTag(term, 'digits');
+  const tens = terms[index];
+  const length = hasTag(terms[index + 1], 'and') ? 3 : 2;
+  const units = terms[index + length - 1];
+  return isNumberWord(tens) &&
+    isNumberWord(units) &&
+    tens.tags.number >= MIN_TENS
+    ? { length, tags: { number: tens.tags.number + units.tags.number } }
+    : null;
+}
+
+/** Matches "seven (7)". */
+function matchRestatedNumber(terms, index) {
+  const { number } = terms[index].tags;
+  const next = terms[index + 1];
+  return hasTag(next, 'number') &&
+    next.tags.number === number &&
+    next.gap.includes('(')
+    ? { length: 2, tags: { number } }
     : null;
 }
 
@@ -81,10 +107,11 @@ function matchRange(terms, index) {
   };
 }
 
-/** Merges the numeric notations of directions. The value of a `range` tag is its upper end. */
-export function mergeDoseNumbers(terms) {
-  return [matchCompoundNumber, matchSlotNotation, matchRange].reduce(
-    (result, matchRun) => mergeTerms(result, matchRun),
-    terms,
-  );
-}
+/** The `mergeTerms` matchers for numbers in directions, in order. A `range` holds its upper end. */
+export const DOSE_NUMBER_MATCHERS = [
+  matchCompoundNumber,
+  matchNumberWords,
+  matchRestatedNumber,
+  matchSlotNotation,
+  matchRange,
+];

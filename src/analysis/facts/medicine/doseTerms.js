@@ -1,11 +1,19 @@
 import { getDictionaries } from '../../lexicons/index';
 import { matchDate } from '../parsing/dates';
-import { hasAnyTag, hasTag, mergeTerms, tagPhrases } from '../parsing/terms';
+import {
+  findTags,
+  hasAnyTag,
+  hasTag,
+  isUnknownWord,
+  mergeTerms,
+  tagPhrases,
+} from '../parsing/terms';
 import { NO_TAGS } from '../parsing/tokens';
 import { DOSE_GRAMMAR } from './doseGrammar';
-import { mergeDoseNumbers } from './doseNumbers';
+import { DOSE_NUMBER_MATCHERS } from './doseNumbers';
 
 const LEXICON_SECTIONS = ['calendar', 'medicine', 'directions'];
+const ENDING_LENGTHS = [5, 6];
 
 function parseRule([pattern, createTags]) {
   const elements = pattern.split(' ').map(element => ({
@@ -49,30 +57,44 @@ function matchFirstRule(rules, terms, index) {
   return null;
 }
 
-/** Matches the unit in "2 fois/jour" and "1x/week". */
-function matchSlashedUnit(terms, index) {
+/** Matches a unit whose punctuation changes its meaning: "2 fois/jour", "1x/week", "14-täglich". */
+function matchPunctuatedUnit(terms, index) {
   const term = terms[index];
-  if (!hasAnyTag(term, ['day', 'week', 'month']) || term.gap.trim() !== '/') {
-    return null;
+  const isSlashed = term.gap.trim() === '/';
+  if (isSlashed && hasTag(term, 'day')) {
+    return { length: 1, tags: { perDay: true } };
   }
-  return {
-    length: 1,
-    tags: hasTag(term, 'day') ? { perDay: true } : { irregular: true },
-  };
+  const isIrregular = isSlashed
+    ? hasAnyTag(term, ['week', 'month'])
+    : term.gap === '-' &&
+      hasTag(term, 'perDay') &&
+      hasTag(terms[index - 1], 'number');
+  return isIrregular ? { length: 1, tags: { irregular: true } } : null;
+}
+
+/** Matches a verb that an ending makes conditional, such as Marathi "दुखल्यास" (if it hurts). */
+function matchConditionalVerb(term, dictionaries) {
+  const hasEnding = length =>
+    findTags(term.text.slice(-length), dictionaries)?.conditionEnding;
+  return isUnknownWord(term) && ENDING_LENGTHS.some(hasEnding)
+    ? { length: 1, tags: { condition: true } }
+    : null;
 }
 
 /** Parses the whole page as directions. Unlike a label, a phrase here may span lines. */
 export function parseDoseTerms(page) {
-  const phrases = tagPhrases(
-    page.tokens,
-    getDictionaries(page.langs, LEXICON_SECTIONS),
-  );
-  const terms = mergeDoseNumbers(
-    mergeTerms(mergeTerms(phrases, matchDate), matchSlashedUnit),
-  );
-  return PASSES.reduce(
-    (result, rules) =>
-      mergeTerms(result, (_, index) => matchFirstRule(rules, result, index)),
-    terms,
+  const dictionaries = getDictionaries(page.langs, LEXICON_SECTIONS);
+  const matchers = [
+    (terms, index) => matchConditionalVerb(terms[index], dictionaries),
+    matchDate,
+    matchPunctuatedUnit,
+    ...DOSE_NUMBER_MATCHERS,
+    ...PASSES.map(
+      rules => (terms, index) => matchFirstRule(rules, terms, index),
+    ),
+  ];
+  return matchers.reduce(
+    (terms, matchRun) => mergeTerms(terms, matchRun),
+    tagPhrases(page.tokens, dictionaries),
   );
 }

@@ -6,26 +6,33 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import { QUALIFIER_TAGS, SCHEDULE_TAGS } from './statements';
+import {
+  hasVaryingDose,
+  MAX_UNITS_PER_DOSE,
+  QUALIFIER_TAGS,
+  SCHEDULE_TAGS,
+} from './statements';
+import { countUnexplainedWords } from './unknownWords';
 
 // "Every 2 hours" rarely includes the night, so a higher count would be a guess.
 const MAX_DOSES_PER_DAY = 6;
-// A larger number is a pack size or a strength without its unit.
-const MAX_UNITS_PER_DOSE = 10;
-// Enough for a medicine's name or a purpose, and too few for a clause that changes the schedule.
-const MAX_UNKNOWN_WORD_COUNT = 3;
 
-/** Words before the instruction, such as the names of the patient and the medicine, are free. */
+// A stated frequency tolerates a body part or a route. A count from times of day tolerates nothing.
+const MAX_UNEXPLAINED_WORD_COUNT = 2;
+const SCHEDULE_DOUBT_TAGS = ['then', 'maximum', ...QUALIFIER_TAGS];
+
 function isUnderstood({ terms }) {
-  const startIndex = terms.findIndex(term =>
-    hasAnyTag(term, ['verb', 'dose', ...SCHEDULE_TAGS]),
-  );
-  const unknownWords = terms
-    .slice(Math.max(startIndex, 0))
-    .filter(isUnknownWord);
+  if (!includesTag(terms, 'dose', 'number', ...SCHEDULE_TAGS)) {
+    return !includesTag(terms, ...SCHEDULE_DOUBT_TAGS);
+  }
+  const maxWordCount =
+    includesTag(terms, 'frequency') &&
+    includesTag(terms, 'verb', 'dose', 'measure')
+      ? MAX_UNEXPLAINED_WORD_COUNT
+      : 0;
   return (
-    unknownWords.length <= MAX_UNKNOWN_WORD_COUNT &&
-    !includesTag(terms, 'then', 'or', 'maximum', ...QUALIFIER_TAGS)
+    countUnexplainedWords(terms) <= maxWordCount &&
+    !includesTag(terms, 'or', 'optional', ...SCHEDULE_DOUBT_TAGS)
   );
 }
 
@@ -36,7 +43,12 @@ function getUnitCount({ tags }) {
 /** Returns the terms that say how much to take: "2 tablets" or "2" or, failing those, "5 ml". */
 function listDoses(terms) {
   const doses = terms.filter(term => getUnitCount(term) <= MAX_UNITS_PER_DOSE);
-  return doses.length > 0 ? doses : filterByTag(terms, 'measure');
+  // A measure after a name, as in "Senna 7.5 mg", is the strength.
+  const measures = terms.filter(
+    (term, index) =>
+      hasTag(term, 'measure') && !isUnknownWord(terms[index - 1]),
+  );
+  return doses.length > 0 ? doses : measures;
 }
 
 /** Counts "morning and night" or "8:00, 20:00". Returns null if the two notations disagree. */
@@ -66,9 +78,10 @@ function countListedTimes(instructions) {
   const times = filterByTag(terms, 'timeOfDay', 'clockTime');
   const doses = listDoses(terms);
   const timeCount = countTimes(terms, doses.length);
-  // A further "and" adds a time that was not understood, and a slash offers a choice.
+  // A further "and" or a bare meal adds a time that was not understood, and a slash offers a choice.
   const isComplete =
     filterByTag(terms, 'and').length < timeCount &&
+    filterByTag(terms, 'meal').every(meal => hasTag(meal, 'timeOfDay')) &&
     !times.some(time => time.gap.includes('/')) &&
     !doses.some(dose => getUnitCount(dose) === 0);
   const isAmongTimes = dose =>
@@ -84,7 +97,13 @@ function countListedTimes(instructions) {
 /** "1 tablet a day" is one dose. "3 tablets a day" may be one dose or three. */
 function isSingleDailyDose(terms) {
   const doses = listDoses(terms);
-  if (doses.length > 1 || includesTag(terms, 'and')) {
+  // The unknown word in "twlce daily" is a misrecognised count.
+  const hasUnknownCount = terms.some(
+    (term, index) =>
+      hasAnyTag(term, ['perDay', 'everyDay']) &&
+      isUnknownWord(terms[index - 1]),
+  );
+  if (doses.length !== 1 || hasUnknownCount || includesTag(terms, 'and')) {
     return false;
   }
   return (
@@ -126,7 +145,9 @@ export function findDosesPerDay(statements) {
   const instructions = statements.filter(({ role }) => role === 'instruction');
   const terms = instructions.flatMap(statement => statement.terms);
   const isRestricted = statements.some(({ role }) => role === 'restriction');
-  const hasSteps = filterByTag(terms, 'course', 'duration').length > 1;
+  const hasSteps =
+    filterByTag(terms, 'course', 'duration').length > 1 ||
+    hasVaryingDose(terms);
   if (isRestricted || hasSteps || !instructions.every(isUnderstood)) {
     return { dosesPerDay: null };
   }

@@ -5,16 +5,15 @@ import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
 
 const LABEL_TAGS = ['expiry', 'filler', 'dateFiller', 'deadline', 'onDate'];
 const MAX_MONTH_TERM_COUNT = 4;
+// A blister repeats its expiry on each pocket. A paper with more is a stock list.
+const MAX_EXPIRY_COUNT = 40;
 
 function canStartDate(term) {
   return hasAnyTag(term, ['date', 'monthName', 'digits', 'amount']);
 }
 
-/**
- * Finds the expiry labels that directly follow a label without a value, as in "MFG / EXP" or a
- * stack of labels. The first date after them is the other label's.
- */
-function findSharedLabels({ terms }) {
+/** Finds the expiry labels that directly follow another label, as in "MFG / EXP". */
+function findTrailingLabels({ terms }) {
   const labels = terms.filter(term => !hasTag(term, 'filler'));
   return new Set(
     labels.filter(
@@ -24,44 +23,44 @@ function findSharedLabels({ terms }) {
   );
 }
 
-function hasOwnValue(field, sharedLabels) {
-  const isAloneInCell = !includesTag(field.before, 'packLabel');
-  return (
-    field.value !== undefined &&
-    field.between.every(term => hasAnyTag(term, LABEL_TAGS)) &&
-    !includesTag(field.before, 'notExpiry') &&
-    (!sharedLabels.has(field.keyword) || (isAloneInCell && !field.isStacked))
+/** After a run or a stack of labels, the first date is not the last label's. */
+function findExpiryFields(page) {
+  const trailingLabels = findTrailingLabels(page);
+  const hasOwnColumn = ({ before, rowIndex }) =>
+    !includesTag(before, 'packLabel') && page.rows[rowIndex].length > 1;
+  return findFields(page, ['expiry'], canStartDate).filter(
+    field =>
+      field.value &&
+      field.between.every(term => hasAnyTag(term, LABEL_TAGS)) &&
+      !includesTag(field.before, 'notExpiry') &&
+      (!trailingLabels.has(field.keyword) || hasOwnColumn(field)),
   );
+}
+
+function readExpiry({ value, valueLine }, page) {
+  if (hasTag(value, 'date')) {
+    return resolveDate(value, page);
+  }
+  // "01.2029" was merged as an amount, so its parts come from the unmerged phrases.
+  const index = valueLine.phrases.findIndex(term => term.start === value.start);
+  return {
+    value: readMonthEnd(
+      valueLine.phrases.slice(index, index + MAX_MONTH_TERM_COUNT),
+    ),
+  };
 }
 
 /** @returns {import('../keyFacts').Findings} */
 export function findExpiry(page) {
-  const sharedLabels = findSharedLabels(page);
-  const phrases = page.lines.flatMap(line => line.phrases);
-  const phraseIndexes = new Map(
-    phrases.map((term, index) => [term.start, index]),
-  );
-  const readDate = ({ value, valueLine }) => {
-    if (hasTag(value, 'date')) {
-      return resolveDate(value, page);
-    }
-    const index = phraseIndexes.get(value.start);
-    const terms = phrases.slice(index, index + MAX_MONTH_TERM_COUNT);
-    return {
-      value: readMonthEnd(terms.filter(term => term.start < valueLine.end)),
-    };
-  };
-  const candidates = findFields(page, ['expiry'], canStartDate)
-    .filter(field =>
-      hasOwnValue(
-        {
-          ...field,
-          isStacked: field.isBelow && page.rows[field.rowIndex].length === 1,
-        },
-        sharedLabels,
-      ),
-    )
-    .map(field => ({ ...readDate(field), isReliable: field.isReliable }))
+  const fields = findExpiryFields(page);
+  if (fields.length > MAX_EXPIRY_COUNT) {
+    return { expiry: null };
+  }
+  const candidates = fields
+    .map(field => ({
+      ...readExpiry(field, page),
+      isReliable: field.isReliable,
+    }))
     .filter(({ value, isReliable }) => value !== null || !isReliable);
   return reportAgreedValue('expiry', candidates);
 }

@@ -1,10 +1,11 @@
 import {
+  filterByTag,
   hasAnyTag,
   hasTag,
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import { startsInLowerCase } from '../parsing/tokens';
+import { CLAUSE_BREAK, startsInLowerCase } from '../parsing/tokens';
 import { parseDoseTerms } from './doseTerms';
 
 /**
@@ -16,6 +17,9 @@ import { parseDoseTerms } from './doseTerms';
  *   instruction says how to take the medicine. A restriction makes that conditional, irregular or
  *   a limit. A prohibition negates a meal or a duration, and a cancellation the dose itself.
  */
+
+/** A larger number is a pack size, or a strength without its unit. */
+export const MAX_UNITS_PER_DOSE = 10;
 
 export const SCHEDULE_TAGS = [
   'frequency',
@@ -48,7 +52,6 @@ export const QUALIFIER_TAGS = [
   'afterSuffix',
 ];
 
-const ACTION_TAGS = ['verb', 'dose', 'doseWord'];
 const NUMBER_TAGS = [
   'number',
   'range',
@@ -83,48 +86,92 @@ function startsStatement(term, previous, source) {
   if (term.startsSentence || hasAnyTag(term, ['expiry', 'packLabel'])) {
     return true;
   }
-  if (hasTag(term, 'negation') && /[,;]/.test(term.gap)) {
+  if (hasTag(term, 'negation') && CLAUSE_BREAK.test(term.gap)) {
     return true;
   }
+  const completesVerb =
+    hasTag(previous, 'verb') && hasAnyTag(term, DETAIL_TAGS);
   return (
     term.gap.includes('\n') &&
     !term.gap.includes(',') &&
+    !completesVerb &&
     !startsInLowerCase(source[term.start]) &&
     !hasAnyTag(term, LINKING_TAGS) &&
     !hasAnyTag(previous, UNFINISHED_TAGS)
   );
 }
 
-function isInstruction(terms) {
-  if (includesTag(terms, 'frequency')) {
-    return true;
-  }
-  const hasAction = includesTag(terms, ...ACTION_TAGS);
-  if (
-    includesTag(terms, ...SCHEDULE_TAGS) &&
-    (hasAction || includesTag(terms, 'measure'))
-  ) {
-    return true;
-  }
-  // "Open daily" and "Valid for 30 days" have the words of a schedule but are about something else.
+function hasAction(terms) {
+  // "One every morning for gout" has neither a verb nor a unit.
   return (
-    includesTag(terms, ...DETAIL_TAGS, 'timeOfDay', 'perDay', 'everyDay') &&
+    includesTag(terms, 'verb', 'dose', 'doseWord') ||
+    (hasTag(terms[0], 'number') && includesTag(terms, 'purpose'))
+  );
+}
+
+/** "Open daily" and "Valid for 30 days" use the words of directions for something else. */
+function isAboutDosing(terms) {
+  return (
     !includesTag(terms, 'aside', 'expiry', 'packLabel') &&
-    (hasAction || !terms.some(isUnknownWord))
+    (hasAction(terms) || !terms.some(isUnknownWord))
+  );
+}
+
+function isInstruction(terms) {
+  const hasSchedule =
+    includesTag(terms, ...SCHEDULE_TAGS) &&
+    (hasAction(terms) || includesTag(terms, 'measure'));
+  return (
+    hasSchedule ||
+    (includesTag(terms, 'frequency') && !includesTag(terms, 'packLabel')) ||
+    (includesTag(terms, ...DETAIL_TAGS, 'timeOfDay', 'perDay', 'everyDay') &&
+      isAboutDosing(terms))
+  );
+}
+
+/** Matches "At most 8 tablets", but not "See a doctor after more than 3 days". */
+function isDoseLimit(terms) {
+  return (
+    includesTag(terms, 'maximum') &&
+    includesTag(terms, ...NUMBER_TAGS) &&
+    (!includesTag(terms, 'aside') ||
+      includesTag(terms, 'dose', ...SCHEDULE_TAGS))
+  );
+}
+
+/** Matches "once a week" and "on Monday", but not "Open Monday to Friday". */
+function isIrregular(terms) {
+  const isAside = includesTag(terms, 'aside') && !hasAction(terms);
+  return terms.some(
+    term =>
+      hasAnyTag(term, IRREGULAR_TAGS) && !(isAside && hasTag(term, 'weekday')),
+  );
+}
+
+/** Matches "if in pain" and a qualifier on its own, but not "If unwell, see a doctor". */
+function isConditional(terms) {
+  if (isInstruction(terms)) {
+    return includesTag(terms, 'condition');
+  }
+  const hasQualifier = terms.some(
+    term =>
+      hasAnyTag(term, ['then', ...QUALIFIER_TAGS]) && !hasTag(term, 'date'),
+  );
+  return (
+    (includesTag(terms, 'condition') && !includesTag(terms, 'aside')) ||
+    (hasQualifier && isAboutDosing(terms))
   );
 }
 
 function getNegatedRole(terms) {
   // "Do not take daily" beside a weekly dose restricts it. "Do not take 2 tablets daily" cancels.
-  if (includesTag(terms, ...SCHEDULE_TAGS)) {
+  if (includesTag(terms, ...SCHEDULE_TAGS) || isIrregular(terms)) {
     return includesTag(terms, ...NUMBER_TAGS) ? 'cancellation' : 'restriction';
   }
   if (includesTag(terms, ...DETAIL_TAGS)) {
-    return includesTag(terms, 'aside') && !includesTag(terms, 'food')
-      ? 'other'
-      : 'prohibition';
+    return 'prohibition';
   }
-  const isBare =
+  const isUnqualified =
     includesTag(terms, 'verb') &&
     !terms.some(isUnknownWord) &&
     !includesTag(
@@ -135,24 +182,14 @@ function getNegatedRole(terms) {
       'maximum',
       'with',
       'after',
+      'preposition',
     );
-  return isBare ? 'cancellation' : 'other';
-}
-
-function isRestriction(terms) {
-  if (includesTag(terms, 'aside') && !isInstruction(terms)) {
-    return false;
+  if (isUnqualified) {
+    return 'cancellation';
   }
-  const isLoneQualifier =
-    includesTag(
-      terms,
-      'then',
-      ...QUALIFIER_TAGS.filter(tag => tag !== 'date'),
-    ) &&
-    !isInstruction(terms) &&
-    !includesTag(terms, 'expiry', 'packLabel') &&
-    (includesTag(terms, ...ACTION_TAGS) || !terms.some(isUnknownWord));
-  return includesTag(terms, 'condition') || isLoneQualifier;
+  return includesTag(terms, 'condition') && !includesTag(terms, 'aside', 'verb')
+    ? 'restriction'
+    : 'other';
 }
 
 function getRole(terms) {
@@ -162,27 +199,28 @@ function getRole(terms) {
   ) {
     return 'cancellation';
   }
-  if (
-    includesTag(terms, 'maximum') &&
-    includesTag(terms, ...NUMBER_TAGS) &&
-    (!includesTag(terms, 'aside') ||
-      includesTag(terms, 'dose', ...SCHEDULE_TAGS))
-  ) {
+  if (isDoseLimit(terms)) {
     return 'restriction';
   }
-  const negatedRole = includesTag(terms, 'negation')
-    ? getNegatedRole(terms)
-    : null;
-  if (includesTag(terms, ...IRREGULAR_TAGS) && negatedRole !== 'cancellation') {
-    return 'restriction';
+  if (includesTag(terms, 'negation')) {
+    return getNegatedRole(terms);
   }
-  if (negatedRole) {
-    return negatedRole;
-  }
-  if (isRestriction(terms)) {
+  if (isIrregular(terms) || isConditional(terms)) {
     return 'restriction';
   }
   return isInstruction(terms) ? 'instruction' : 'other';
+}
+
+/** Matches "2 tablets … 1 tablet" where no time of day accounts for the difference. */
+export function hasVaryingDose(terms) {
+  const doses = new Set(
+    filterByTag(terms, 'dose')
+      .map(term => term.tags.dose)
+      .filter(dose => dose <= MAX_UNITS_PER_DOSE),
+  );
+  return (
+    doses.size > 1 && !includesTag(terms, 'timeOfDay', 'clockTime', 'maximum')
+  );
 }
 
 /** @returns {Statement[]} All the page's text, in reading order. */

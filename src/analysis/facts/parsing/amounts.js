@@ -1,4 +1,4 @@
-import { filterByTag, hasAnyTag, hasTag } from './terms';
+import { filterByTag, hasAnyTag, hasTag, includesTag } from './terms';
 import { NO_TAGS } from './tokens';
 
 /**
@@ -8,12 +8,13 @@ import { NO_TAGS } from './tokens';
  * @property {?number} cents Unsigned hundredths; null if the digits are damaged or ambiguous.
  * @property {'plus' | 'minus' | 'dash'} sign `dash` is a spaced hyphen: a minus or a separator.
  * @property {string[]} currencies The values of the `currency` tags beside the number.
- * @property {boolean} isMoney Whether a currency, grouping or decimals set it apart from a count.
+ * @property {boolean} isMoney Whether a currency or a mark sets it apart from a count or a phone number.
  */
 
 const MAX_DIGIT_RUN_COUNT = 6;
 const MAX_INTEGER_LENGTH = 10;
 const DIGIT_SEPARATOR = /^[.,'’]$/;
+const MARK = /[.,'’]/;
 const SPACED_MARK = /^(?: [.,] ?|[.,] )$/;
 const REFERENCE_SEPARATOR = /^[/:-]$/;
 const DECIMALS = / ?[.,] ?(\d{1,2})$/;
@@ -67,21 +68,37 @@ function readSign(run, next, source) {
   return gaps.some(gap => LEADING_DASH.test(gap)) ? 'dash' : 'plus';
 }
 
-/** Detects a letter in place of a digit ("l24.50", "96.4Z") and a lost mark ("96 42", ",47"). */
-function isDamaged(run, previous, next, hasDecimals) {
-  const [first] = run;
-  const hasDamagedStart =
-    hasTag(first, 'digits') &&
-    ((first.gap === '' && previous?.tags === NO_TAGS) ||
-      LEADING_MARK.test(first.gap));
-  const touchesLetter =
-    hasTag(run[run.length - 1], 'digits') &&
-    next !== undefined &&
-    !hasTag(next, 'creditMark') &&
-    (next.gap === '' || (!hasDecimals && DIGIT_SEPARATOR.test(next.gap)));
-  const hasLooseDigits =
-    !hasDecimals && hasTag(next, 'digits') && next.gap.length <= 1;
-  return hasDamagedStart || touchesLetter || hasLooseDigits;
+/** Matches "l24.50", ",47" and "$.47", which may have lost their first digits. */
+function hasDamagedStart([first, second], previous) {
+  if (hasTag(first, 'currency')) {
+    return (
+      first.text.length === 1 && second.gap === '.' && second.text.length <= 2
+    );
+  }
+  return (
+    (first.gap === '' && previous?.tags === NO_TAGS) ||
+    LEADING_MARK.test(first.gap)
+  );
+}
+
+/** Matches "96.4Z", "$96 42" and "Rs 500 212 units", where the number's end is in doubt. */
+function hasDamagedEnd(run, next, hasDecimals) {
+  if (next === undefined) {
+    return false;
+  }
+  const [last, secondLast] = [...run].reverse();
+  const endsInDigits = hasTag(last, 'digits') && !hasTag(next, 'creditMark');
+  if (endsInDigits && next.gap === '') {
+    return true;
+  }
+  if (hasDecimals || next.gap.length > 1) {
+    return false;
+  }
+  const endsInSpacedGroup = last.gap === ' ' && hasTag(secondLast, 'digits');
+  return (
+    hasTag(next, 'digits') ||
+    (endsInDigits && (endsInSpacedGroup || DIGIT_SEPARATOR.test(next.gap)))
+  );
 }
 
 function findNumberEnd(terms, start) {
@@ -144,13 +161,14 @@ export function matchAmount(terms, index, source) {
   const end = startsNextAmount ? numberEnd : suffixEnd;
   const run = terms.slice(index, end);
   const isUnreadable =
-    isDamaged(run, terms[index - 1], terms[end], hasDecimals) ||
+    hasDamagedStart(run, terms[index - 1]) ||
+    hasDamagedEnd(run, terms[end], hasDecimals) ||
     (!hasPrefix && QUANTITY_AND_PRICE.test(printed));
   const amount = {
     cents: isUnreadable ? null : parseCents(printed),
     sign: readSign(run, terms[end], source),
     currencies: filterByTag(run, 'currency').map(term => term.tags.currency),
-    isMoney: run.length > 1,
+    isMoney: includesTag(run, 'currency') || MARK.test(printed),
   };
   return { length: run.length, tags: { amount } };
 }

@@ -150,8 +150,13 @@ export function readMonthEnd(terms) {
   ) {
     return null;
   }
-  // "05 11 2027" is a day and a month, not May 2011.
-  if (isDayOrMonth(first) && isDayOrMonth(second) && hasTag(next, 'digits')) {
+  // Neither "05 11 2027" nor "10-14 days" starts with a month and a year.
+  if (
+    isDayOrMonth(second) &&
+    next?.gap === ' ' &&
+    !hasTag(next, 'packLabel') &&
+    (isDayOrMonth(first) || isFullYear(next))
+  ) {
     return null;
   }
   const [monthTerm, yearTerm] = isFullYear(first)

@@ -1,3 +1,4 @@
+import { isMoney } from './amounts';
 import { getUniqueValue, hasAnyTag } from './terms';
 import { NO_TAGS } from './tokens';
 
@@ -6,7 +7,8 @@ import { NO_TAGS } from './tokens';
  *
  * @typedef {object} Field
  * @property {Term} keyword
- * @property {Term[]} before The label's terms before `keyword`.
+ * @property {Term[]} context The terms before `keyword`, back to the previous sum of money.
+ * @property {Term[]} before The terms before `keyword`, back to the previous number.
  * @property {Term[]} between The terms from `keyword` to `value`, or to the end of the label.
  * @property {Term} [value]
  * @property {Term[]} after The terms that follow `value` in its sentence.
@@ -20,7 +22,11 @@ import { NO_TAGS } from './tokens';
 const MAX_LABEL_TERM_COUNT = 12;
 const MAX_CELL_DISTANCE = 4;
 const MAX_ROW_DISTANCE = 4;
-const MAX_GAP_IN_LINE_HEIGHTS = 2;
+const MAX_GAP_IN_LINE_HEIGHTS = 2.5;
+
+export function getRowTerms(row) {
+  return row.flatMap(line => line.terms);
+}
 
 /** Returns the terms from `index` to the end of their sentence. */
 function takeFollowingTerms(terms, index) {
@@ -29,17 +35,22 @@ function takeFollowingTerms(terms, index) {
   return endIndex === -1 ? run : run.slice(0, endIndex);
 }
 
-/** Returns the terms before `index`, back to the previous number or the start of the sentence. */
-function takePrecedingTerms(terms, index) {
+/** Returns the terms before `index`, back to the start of the sentence or to a boundary term. */
+function takePrecedingTerms(terms, index, isBoundary) {
+  const minStart = Math.max(0, index - MAX_LABEL_TERM_COUNT);
   let start = index;
   while (
-    start > Math.max(0, index - MAX_LABEL_TERM_COUNT) &&
+    start > minStart &&
     !terms[start].startsSentence &&
-    !hasAnyTag(terms[start - 1], ['amount', 'digits'])
+    !isBoundary(terms[start - 1])
   ) {
     start -= 1;
   }
   return terms.slice(start, index);
+}
+
+function isNumber(term) {
+  return hasAnyTag(term, ['amount', 'digits']);
 }
 
 function canPrecedeValue(term) {
@@ -55,7 +66,15 @@ function findUnlabelledValue(line, isValue) {
   const index = line.terms.findIndex(
     term => isValue(term, line) || !canPrecedeValue(term),
   );
-  return index !== -1 && isValue(line.terms[index], line) ? index : -1;
+  // In "l5/03/2027", the stray letter is a digit of the value.
+  const value = line.terms[index];
+  return value && isValue(value, line) && (index === 0 || value.gap !== '')
+    ? index
+    : -1;
+}
+
+function overlapsHorizontally(box, otherBox) {
+  return box.left < otherBox.right && box.right > otherBox.left;
 }
 
 function findLineBelow(page, { box }, rowIndex) {
@@ -63,10 +82,7 @@ function findLineBelow(page, { box }, rowIndex) {
   const lastIndex = Math.min(rowIndex + MAX_ROW_DISTANCE, page.rows.length - 1);
   for (let index = rowIndex + 1; index <= lastIndex; index++) {
     const lines = page.rows[index].filter(
-      other =>
-        other.box.left < box.right &&
-        other.box.right > box.left &&
-        other.box.top < maxTop,
+      other => overlapsHorizontally(other.box, box) && other.box.top < maxTop,
     );
     if (lines.length > 0) {
       return lines.length === 1 ? { line: lines[0], rowIndex: index } : null;
@@ -75,7 +91,8 @@ function findLineBelow(page, { box }, rowIndex) {
   return null;
 }
 
-function findValueBeside(cells, isValue) {
+function findValueBeside(row, cellIndex, isValue) {
+  const cells = row.slice(cellIndex + 1, cellIndex + 1 + MAX_CELL_DISTANCE);
   const line = cells.find(cell => !cell.terms.every(canPrecedeValue));
   const index = line ? findUnlabelledValue(line, isValue) : -1;
   return index === -1 ? null : { line, index };
@@ -83,6 +100,11 @@ function findValueBeside(cells, isValue) {
 
 function findValueBelow(page, labelLine, rowIndex, isValue) {
   const below = findLineBelow(page, labelLine, rowIndex);
+  if (below?.line.terms.every(canPrecedeValue)) {
+    // The label wraps, as "Total" above "EUR" does, and its value is beside the second line.
+    const row = page.rows[below.rowIndex];
+    return findValueBeside(row, row.indexOf(below.line), isValue);
+  }
   const index = below ? findUnlabelledValue(below.line, isValue) : -1;
   if (index === -1) {
     return null;
@@ -107,14 +129,14 @@ function readField(page, { rowIndex, cellIndex, termIndex }, isValue) {
   const endsLine = termIndex + following.length === line.terms.length - 1;
   let position = offset === -1 ? null : { line, index: termIndex + 1 + offset };
   if (!position && endsLine) {
-    const cells = row.slice(cellIndex + 1, cellIndex + 1 + MAX_CELL_DISTANCE);
     position =
-      findValueBeside(cells, isValue) ??
+      findValueBeside(row, cellIndex, isValue) ??
       findValueBelow(page, line, rowIndex, isValue);
   }
   return {
     keyword: line.terms[termIndex],
-    before: takePrecedingTerms(line.terms, termIndex),
+    context: takePrecedingTerms(line.terms, termIndex, isMoney),
+    before: takePrecedingTerms(line.terms, termIndex, isNumber),
     between: offset === -1 ? following : following.slice(0, offset),
     value: position?.line.terms[position.index],
     after: position
@@ -149,6 +171,32 @@ export function findFields(page, keywordTags, isValue) {
     });
   });
   return fields;
+}
+
+/** Returns the terms just above and below a label if they have no value, and so may be part of it. */
+export function findAdjoiningLabels(
+  page,
+  { line: { box }, rowIndex },
+  isValue,
+) {
+  const height = box.bottom - box.top;
+  const isAdjoining = other =>
+    overlapsHorizontally(other.box, box) &&
+    other.box.top < box.bottom + height &&
+    other.box.bottom > box.top - height;
+  const findLabel = (row = []) => {
+    const cellIndex = row.findIndex(isAdjoining);
+    const cell = row[cellIndex];
+    const isLabel =
+      cell?.terms.length <= MAX_LABEL_TERM_COUNT &&
+      !cell.terms.some(term => isValue(term, cell)) &&
+      !findValueBeside(row, cellIndex, isValue);
+    return isLabel ? cell.terms : [];
+  };
+  return {
+    above: findLabel(page.rows[rowIndex - 1]),
+    below: findLabel(page.rows[rowIndex + 1]),
+  };
 }
 
 /**

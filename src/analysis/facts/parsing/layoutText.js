@@ -1,7 +1,7 @@
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const COLUMN_SEPARATOR = /[\t|]/;
-// Words that are at most one space apart.
-const ALIGNED_CELL = /\S+(?:\s\S+)*/g;
+// Words that are at most two spaces apart.
+const ALIGNED_CELL = /\S+(?:\s{1,2}\S+)*/g;
 
 function splitCells(rowText) {
   if (COLUMN_SEPARATOR.test(rowText.trim())) {
@@ -18,7 +18,7 @@ function splitCells(rowText) {
 
 /**
  * Gives plain text the shape that `layoutPage` gives a photo, so that the same rules find a value
- * beside or below its label. Tabs, bars and runs of spaces separate the cells of a row.
+ * beside or below its label. Tabs, bars and three or more spaces separate cells.
  */
 export function layoutText(text) {
   const rows = text

@@ -2,6 +2,7 @@ import { NO_TAGS } from './tokens';
 
 const MAX_PHRASE_LENGTH = 40;
 const MAX_PHRASE_TOKEN_COUNT = 9;
+const CURRENCY_CODE_LENGTH = 3;
 const PHRASE_BREAK = /[,;!?।]/;
 
 /** Whether `term`, which may be undefined, has the tag. */
@@ -66,9 +67,8 @@ export function mergeTerms(terms, matchRun) {
   return mergedTerms;
 }
 
-function continuesPhrase({ text, gap }) {
-  // "US$" is a currency, and "pay us $5" is not.
-  return text === '$' ? gap === '' : gap === ' ' || !PHRASE_BREAK.test(gap);
+function continuesPhrase({ gap }) {
+  return gap === ' ' || !PHRASE_BREAK.test(gap);
 }
 
 function matchLongestPhrase(tokens, index, dictionaries) {
@@ -85,12 +85,20 @@ function matchLongestPhrase(tokens, index, dictionaries) {
     }
     phrase += token.text;
     const tags = findTags(phrase, dictionaries);
-    match = tags ? { length, tags } : match;
+    // "Pay us $5" has no US$, and "Invoice no K100" has no NOK.
+    const isSplitCode =
+      tags?.currency &&
+      length > 1 &&
+      phrase.length <= CURRENCY_CODE_LENGTH &&
+      token.gap.includes(' ');
+    if (tags && !isSplitCode) {
+      match = { length, tags };
+    }
   }
   return match;
 }
 
-function findTags(phrase, dictionaries) {
+export function findTags(phrase, dictionaries) {
   return dictionaries.find(dictionary => dictionary.has(phrase))?.get(phrase);
 }
 

@@ -13,13 +13,14 @@ import { foldPhrase, getSentenceRules } from '../../lexicons/index';
  * @property {number} end
  */
 
-// Explicit Latin, Greek mu and Devanagari ranges: `\p{L}` is several times slower on Hermes.
-const LETTERS = '[A-Za-zµμÀ-ÖØ-öø-ž\u0900-\u0963\u0971-\u097f]+';
-// A zero between letters is a misrecognised O.
-const TOKEN = new RegExp(`${LETTERS}(?:0${LETTERS})*|\\d+|[$€£₹¥%#&½¼¾]`, 'g');
+// Latin, mu, Urdu and Indic letters. `\p{L}` is several times slower on Hermes.
+const LETTERS = '[A-Za-zµμÀ-ÖØ-öø-ž\u0620-\u06d3\u0900-\u0963\u0971-\u0cff]+';
+// A lone zero after a letter is a misrecognised O.
+const WORD = `${LETTERS}(?:0${LETTERS})*(?:0(?![.,/-]?\\d))?`;
+const TOKEN = new RegExp(`${WORD}|\\d+|[$€£₹¥%#&½¼¾]`, 'g');
 const PLAIN_WORD = /^[A-Za-z]+$/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
-const SPECIAL_SPACES = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
+const IRREGULAR_SPACES = /\s{2,}|[^\S ]/g;
 const SPECIAL_HYPHENS = /[\u2010-\u2013\u2212]/g;
 const LETTER_O_BY_DIGIT = /\d[.,]?o|o[.,]?\d/i;
 const DIGITS_AND_LETTER_O = /\b[\do][\do.,]*\b|\d[\do]*(?=m[gl]\b)/gi;
@@ -28,6 +29,7 @@ const SENTENCE_END = /[!?।]/;
 const SINGLE_PERIOD = /^\)?\.\s[^.:]*$/;
 const FRACTIONS = { '½': 0.5, '¼': 0.25, '¾': 0.75 };
 
+export const CLAUSE_BREAK = /[,;]/;
 export const NO_TAGS = Object.freeze({});
 
 /** Removes the differences between texts that look the same in print. */
@@ -35,7 +37,7 @@ export function normalizeCharacters(text) {
   return text
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(SPECIAL_SPACES, ' ');
+    .replace(IRREGULAR_SPACES, ' ');
 }
 
 /** Gives numbers ASCII digits and hyphens, and 0 for the letter O. Keeps every offset. */
