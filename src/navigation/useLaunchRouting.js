@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 
 // Back leads to Home, unless a form with typed text is open.
-const RETAINED_ROUTE_NAMES = ['Home', 'ContactForm'];
+function shouldRetainRoute({ name, params }) {
+  return name === 'Home' || Boolean(params?.hasUnsavedChanges);
+}
 
 /**
  * Opens the screen for each incoming share and shortcut launch. Launches wait until `isEnabled`,
@@ -31,7 +33,7 @@ export function useLaunchRouting(navigationRef, isEnabled) {
     if (isEnabled && nextRoute) {
       const retainedRoutes = navigationRef
         .getRootState()
-        .routes.filter(({ name }) => RETAINED_ROUTE_NAMES.includes(name));
+        .routes.filter(shouldRetainRoute);
       navigationRef.reset({
         index: retainedRoutes.length,
         routes: [...retainedRoutes, nextRoute],

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/metrics';
+import { REPEAT_PRESS_INTERVAL_MS } from './Touchable';
 
 const SUPPORTED_ORIENTATIONS = [
   'portrait',
@@ -30,6 +32,14 @@ export const ModalPanel = ({
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [openedAtMs] = useState(Date.now);
+
+  // A repeat of the press that opened the panel lands on the scrim.
+  const handleScrimPress = () => {
+    if (Date.now() - openedAtMs >= REPEAT_PRESS_INTERVAL_MS) {
+      onClose();
+    }
+  };
 
   return (
     <Modal
@@ -46,7 +56,7 @@ export const ModalPanel = ({
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
         <View

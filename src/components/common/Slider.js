@@ -67,7 +67,8 @@ export const Slider = ({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` would not make it adjustable on iOS.
+        accessibilityRole="adjustable"
         aria-label={label}
         // The native accessibility value takes integers only.
         aria-valuemin={Math.round(range.min * 100)}

@@ -4,7 +4,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { TARGET_SIZE } from '../../theme/metrics';
 
 // A tremor turns one press into two.
-const REPEAT_PRESS_INTERVAL_MS = 500;
+export const REPEAT_PRESS_INTERVAL_MS = 500;
 
 /** The base of every control: a role, a label, a minimum size, press feedback and a repeat guard. */
 export const Touchable = ({

@@ -1,5 +1,6 @@
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAreVoicesLoaded } from '../../hooks/useAreVoicesLoaded';
 import { useHasVoice } from '../../hooks/useHasVoice';
 import { useObservable } from '../../hooks/useObservable';
 import { useSetting } from '../../hooks/useSetting';
@@ -17,9 +18,19 @@ import { TranslationPackRow } from './TranslationPackRow';
 
 const VoicePackRow = ({ lang }) => {
   const { t, formatLanguage } = useLocale();
+  const areVoicesLoaded = useAreVoicesLoaded();
   const hasVoice = useHasVoice(lang);
   const title = t('packs.voice', { language: formatLanguage(lang) });
 
+  if (!areVoicesLoaded) {
+    return (
+      <ControlRow
+        icon={Volume2}
+        title={title}
+        description={t('common.loading')}
+      />
+    );
+  }
   return (
     <ControlRow
       icon={Volume2}

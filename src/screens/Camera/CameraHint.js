@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
 import { ThemedText } from '../../components/common/ThemedText';
@@ -14,15 +15,12 @@ const HINT_ICONS = {
   sharp: Check,
 };
 
-/** Shows and says the current hint. */
+/** Shows and says one hint. Its wording is fixed on mounting, so pressing Light says nothing new. */
 export const CameraHint = ({ hint, canSuggestTorch }) => {
   const { t } = useLocale();
   const { colors } = useAppTheme();
-  const text = t(
-    `camera.hints.${
-      hint === 'dark' && canSuggestTorch ? 'darkWithTorch' : hint
-    }`,
-  );
+  const [suggestsTorch] = useState(hint === 'dark' && canSuggestTorch);
+  const text = t(`camera.hints.${suggestsTorch ? 'darkWithTorch' : hint}`);
   const [color, backgroundColor] =
     hint === 'sharp'
       ? [colors.successForeground, colors.successTint]

@@ -90,8 +90,9 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
             )}
             {camera.hint && (
               <CameraHint
+                key={camera.hint}
                 hint={camera.hint}
-                canSuggestTorch={camera.hasTorch}
+                canSuggestTorch={camera.hasTorch && !camera.isTorchOn}
               />
             )}
           </FrameGuide>

@@ -59,9 +59,11 @@ export function useLiveCamera({
     }
   }
 
-  // While a photo is being read, hints keep their distance from the error that may follow.
+  // While a photo is being picked or read, hints keep their distance from the error that may follow.
   const handleFrameQuality = quality =>
-    photoReader.isReading ? guide.postponeHints() : guide.addFrame(quality);
+    photoReader.isReading || photoReader.isPicking
+      ? guide.postponeHints()
+      : guide.addFrame(quality);
 
   const autoCaptureDelayMs =
     frameHint === 'sharp' ? 0 : AUTO_CAPTURE_TIMEOUT_MS;

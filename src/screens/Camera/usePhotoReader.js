@@ -19,6 +19,7 @@ export function usePhotoReader({ readId, replacesLastPage }) {
     isReading: false,
     error: null,
   });
+  const [isPicking, setIsPicking] = useState(false);
 
   function showPage(page) {
     if (!readId) {
@@ -77,13 +78,16 @@ export function usePhotoReader({ readId, replacesLastPage }) {
   }
 
   function readPickedPhoto() {
+    setIsPicking(true);
     setProgress({ isReading: false, error: null });
     readPhoto({
       source: 'gallery',
-      pathPromise: adapters.imagePicker.pickImage(),
+      pathPromise: adapters.imagePicker
+        .pickImage()
+        .finally(() => setIsPicking(false)),
       failureCode: 'IMAGE_UNREADABLE',
     });
   }
 
-  return { error, isReading, readCapturedPhoto, readPickedPhoto };
+  return { error, isPicking, isReading, readCapturedPhoto, readPickedPhoto };
 }

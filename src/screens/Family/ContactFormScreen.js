@@ -18,6 +18,11 @@ const ContactFormScreen = ({ navigation, route }) => {
     setBlockedAction(data.action),
   );
 
+  // An incoming share or shortcut opens on top of a route that has this parameter.
+  useEffect(() => {
+    navigation.setParams({ hasUnsavedChanges: form.hasUnsavedChanges });
+  }, [form.hasUnsavedChanges, navigation]);
+
   // Leaves in an effect, so that `usePreventRemove` has seen that nothing is unsaved.
   useEffect(() => {
     if (form.status === 'saved') {

@@ -34,6 +34,11 @@ const FamilyHelpScreen = ({ navigation }) => {
       .catch(() => showError(t('family.dialerFailed')));
 
   const handleSendPhoto = async () => {
+    if (historyRepository.getState().status === 'failed') {
+      showError(t('history.loadFailed'));
+      historyRepository.loadIndex();
+      return;
+    }
     if (!lastSummary) {
       showError(t('family.noPaper'));
       return;

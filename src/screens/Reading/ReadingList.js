@@ -70,7 +70,10 @@ export const ReadingList = ({ session, script, playback, actions }) => {
     return { actions, playback, playFromUtterance, session, wordFollower };
   }, [actions, playback, script, session, wordFollower]);
 
+  // Without this, Android cancels the pinch as soon as one finger starts to scroll.
+  const scrollGesture = Gesture.Native();
   const pinchGesture = Gesture.Pinch()
+    .simultaneousWithExternalGesture(scrollGesture)
     .withTestId('text-pinch')
     .runOnJS(true)
     .onStart(() => {
@@ -91,16 +94,18 @@ export const ReadingList = ({ session, script, playback, actions }) => {
     <ReadingContext.Provider value={contextValue}>
       <GestureDetector gesture={pinchGesture} touchAction="pan-y">
         <View style={styles.fill}>
-          <FlatList
-            ref={listRef}
-            testID="reading-list"
-            data={script.rows}
-            renderItem={renderRow}
-            windowSize={5}
-            removeClippedSubviews={false}
-            contentContainerStyle={styles.content}
-            {...wordFollower.listHandlers}
-          />
+          <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+            <FlatList
+              ref={listRef}
+              testID="reading-list"
+              data={script.rows}
+              renderItem={renderRow}
+              windowSize={5}
+              removeClippedSubviews={false}
+              contentContainerStyle={styles.content}
+              {...wordFollower.listHandlers}
+            />
+          </GestureDetector>
         </View>
       </GestureDetector>
     </ReadingContext.Provider>

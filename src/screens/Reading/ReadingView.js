@@ -17,6 +17,15 @@ import { useReadingPlayback } from './useReadingPlayback';
 import { useReadingScript } from './useReadingScript';
 import { useTranslationToggle } from './useTranslationToggle';
 
+/** A retake replaces a page only if it was just added and is the faulty one; else it is a new read. */
+function canReplaceLastPage({ readBeforeLastPage }) {
+  return (
+    readBeforeLastPage !== null &&
+    !readBeforeLastPage.lowConfidence &&
+    readBeforeLastPage.cutOffEdges.length === 0
+  );
+}
+
 export const ReadingView = ({ session }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
@@ -46,9 +55,8 @@ export const ReadingView = ({ session }) => {
         playback.pause();
         setOpenPanel(panel);
       },
-      // Only a page from this session is replaced; a past read stays as it is.
       retakePage: () =>
-        session.getState().readBeforeLastPage
+        canReplaceLastPage(session.getState())
           ? navigation.navigate('Camera', {
               readId: read.id,
               replacesLastPage: true,
@@ -69,6 +77,12 @@ export const ReadingView = ({ session }) => {
     }
   };
 
+  const handleDeleted = () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
   const handleTranslated = () => {
     closePanel();
     setIsTranslationShown(true);
@@ -84,10 +98,7 @@ export const ReadingView = ({ session }) => {
         />
       }
     >
-      <View
-        onMagicTap={togglePlayback}
-        style={[styles.fill, isLandscape && styles.row]}
-      >
+      <View style={[styles.fill, isLandscape && styles.row]}>
         <View style={[styles.fill, { minHeight: height / 2 }]}>
           {isSaveFailed && (
             <StatusMessage
@@ -136,7 +147,7 @@ export const ReadingView = ({ session }) => {
         <DeleteReadDialog
           readId={read.id}
           text={read.text}
-          onDeleted={navigation.goBack}
+          onDeleted={handleDeleted}
           onClose={closePanel}
         />
       )}

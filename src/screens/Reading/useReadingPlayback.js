@@ -1,9 +1,13 @@
 import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useToast } from '../../hooks/useToast';
 import { splitParagraphs } from '../../utils/text';
+
+// Lets the screen reader name the focused control before the reading starts.
+const SCREEN_READER_DELAY_MS = 2000;
 
 /** Speech skips ahead to a page that was just added, and to the body after switching languages. */
 function selectOpeningUtterances(script, current, previous) {
@@ -25,26 +29,50 @@ export function useReadingPlayback({
   translation,
   isReadyToSpeak,
 }) {
-  const { voiceCatalog } = useServices();
+  const { announcer, voiceCatalog } = useServices();
+  const navigation = useNavigation();
   const { t, formatLanguage } = useLocale();
   const { showError } = useToast();
   const playback = usePlayback();
   const previousContentRef = useRef(null);
 
   useEffect(() => {
-    if (isReadyToSpeak) {
-      const { read, readBeforeLastPage } = session.getState();
-      const content = {
-        lastExtraImagePath: read.extraImagePaths.at(-1),
-        textBeforeLastPage: readBeforeLastPage?.text,
-        translation,
-      };
-      playback.play(
-        selectOpeningUtterances(script, content, previousContentRef.current),
-      );
-      previousContentRef.current = content;
+    if (!isReadyToSpeak) {
+      return undefined;
     }
-  }, [isReadyToSpeak, playback, script, session, translation]);
+    const { read, readBeforeLastPage } = session.getState();
+    const content = {
+      lastExtraImagePath: read.extraImagePaths.at(-1),
+      textBeforeLastPage: readBeforeLastPage?.text,
+      translation,
+    };
+    const utterances = selectOpeningUtterances(
+      script,
+      content,
+      previousContentRef.current,
+    );
+    previousContentRef.current = content;
+
+    if (!announcer.getState().isScreenReaderOn) {
+      playback.play(utterances);
+      return undefined;
+    }
+    playback.stop();
+    const timer = setTimeout(() => {
+      if (playback.getState().status === 'idle' && navigation.isFocused()) {
+        playback.play(utterances);
+      }
+    }, SCREEN_READER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [
+    announcer,
+    isReadyToSpeak,
+    navigation,
+    playback,
+    script,
+    session,
+    translation,
+  ]);
 
   function replay() {
     if (script.utterances.length > 0) {

@@ -2,7 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAreVoicesLoaded } from '../../hooks/useAreVoicesLoaded';
 import { useHasVoice } from '../../hooks/useHasVoice';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { useObservable } from '../../hooks/useObservable';
 import { createFormatter } from '../../i18n/formatter';
 import { buildReadingScript } from '../../services/reading/readingScript';
@@ -48,10 +50,10 @@ export function useReadingScript(read, translation) {
   const displayFormatter = useLocale();
   const bodyLang = translation?.lang ?? lang;
   const { isCatalogueLoaded, speechFormatter } = useSpeechFormatter(bodyLang);
-  const areVoicesLoaded = useObservable(
-    voiceCatalog,
-    state => state.status !== 'loading',
-  );
+  const areVoicesLoaded = useAreVoicesLoaded();
+  // A medicine can expire while its read stays open in the background.
+  useIsInForeground();
+  const today = keyFacts?.expiry ? getLocalIsoDate(new Date()) : null;
   // Joined into a string, so that a refresh which finds the same voices changes nothing.
   const langsWithoutVoice = useObservable(voiceCatalog, ({ status }) =>
     [speechFormatter.lang, lang, bodyLang]
@@ -77,7 +79,7 @@ export function useReadingScript(read, translation) {
         displayFormatter,
         speechFormatter,
         hasVoice: voiceLang => !langsWithoutVoice.includes(voiceLang),
-        today: getLocalIsoDate(new Date()),
+        today,
       }),
     [
       cutOffEdges,
@@ -90,6 +92,7 @@ export function useReadingScript(read, translation) {
       lowConfidence,
       speechFormatter,
       text,
+      today,
       translation,
     ],
   );
