@@ -38,20 +38,41 @@ export function createHistoryRepository({ recordStore, readFiles }) {
     summaries: [],
   });
   const enqueueTask = createTaskQueue();
+  let isIndexCurrent = false;
 
-  async function ensureIndexLoaded() {
-    if (getState().status !== 'ready') {
-      const { summaries, damagedIds } = await loadRepairedIndex(recordStore);
-      setState({ status: 'ready', summaries });
-      await readFiles
-        .deleteOrphanedFiles({ summaries, damagedIds })
-        .catch(ignoreError);
+  // On a full disk the index cannot be rewritten. Deleting it removes the excerpts of deleted reads
+  // too, and the next launch rebuilds it.
+  const replaceIndex = () =>
+    recordStore
+      .saveRecord(INDEX_RECORD_NAME, { summaries: getState().summaries })
+      .catch(() => recordStore.deleteRecords([INDEX_RECORD_NAME]));
+
+  async function reloadIndex() {
+    isIndexCurrent = false;
+    const index = await loadRepairedIndex(recordStore);
+    isIndexCurrent = true;
+    setState({ status: 'ready', summaries: index.summaries });
+    if (index.isRepaired) {
+      await replaceIndex().catch(ignoreError);
     }
+    await readFiles.deleteOrphanedFiles(index).catch(ignoreError);
+  }
+
+  /** A write that failed or timed out may still have been applied, like an interrupted one. */
+  function handleWriteFailure(error) {
+    isIndexCurrent = false;
+    enqueueTask(reloadIndex).catch(ignoreError);
+    throw error;
   }
 
   /** Runs `task` only after the index has loaded, so that a failed load never leads to a write. */
   const enqueueWrite = task =>
-    enqueueTask(() => ensureIndexLoaded().then(task));
+    enqueueTask(async () => {
+      if (!isIndexCurrent) {
+        await reloadIndex();
+      }
+      await task().catch(handleWriteFailure);
+    });
 
   const loadReadRecord = id =>
     recordStore.loadRecord(getReadRecordName(id), isValidRead);
@@ -90,33 +111,26 @@ export function createHistoryRepository({ recordStore, readFiles }) {
 
   function loadIndex() {
     setState({ status: 'loading' });
-    return enqueueTask(ensureIndexLoaded).catch(() =>
-      setState({ status: 'failed' }),
-    );
+    return enqueueTask(reloadIndex).catch(() => setState({ status: 'failed' }));
   }
 
   /**
-   * Inserts or replaces `read`.
+   * Inserts or replaces `read`. A replacement keeps the stored star, which may be the newer one.
    *
    * @param {Record<string, string>} temporaryPaths The file to copy for each new image path.
    */
   const saveRead = (read, temporaryPaths = {}) =>
     enqueueWrite(async () => {
-      const previousPaths =
-        getState().summaries.find(({ id }) => id === read.id)?.imagePaths ?? [];
+      const previous = getState().summaries.find(({ id }) => id === read.id);
+      const previousPaths = previous?.imagePaths ?? [];
       const currentPaths = getImagePaths(read);
       const addedPaths = currentPaths.filter(
         path => !previousPaths.includes(path),
       );
-      try {
-        for (const path of addedPaths) {
-          await readFiles.storeImage(temporaryPaths[path], path);
-        }
-        await writeRead(read);
-      } catch (error) {
-        await readFiles.deleteImages(addedPaths).catch(ignoreError);
-        throw error;
+      for (const path of addedPaths) {
+        await readFiles.storeImage(temporaryPaths[path], path);
       }
+      await writeRead({ ...read, starred: (previous ?? read).starred });
       const removedPaths = previousPaths.filter(
         path => !currentPaths.includes(path),
       );
@@ -125,7 +139,7 @@ export function createHistoryRepository({ recordStore, readFiles }) {
 
   /** Rejects with code `STAR_LIMIT` if no unstarred read would be left for the cap to evict. */
   const setStarred = (id, starred) =>
-    enqueueWrite(() => {
+    enqueueWrite(async () => {
       const starCount = getState().summaries.filter(
         summary => summary.starred && summary.id !== id,
       ).length;
@@ -135,7 +149,7 @@ export function createHistoryRepository({ recordStore, readFiles }) {
           `The star count is already ${starCount}`,
         );
       }
-      return updateFields(id, { starred });
+      await updateFields(id, { starred });
     });
 
   const setTranslation = (id, { translatedText, translatedLang }) =>
@@ -144,19 +158,24 @@ export function createHistoryRepository({ recordStore, readFiles }) {
   const deleteRead = id =>
     enqueueWrite(async () => {
       await removeReads([id]);
-      // On a full disk the index cannot be rewritten. Without it, the read's excerpt is gone too,
-      // and the next launch rebuilds it.
-      await recordStore
-        .saveRecord(INDEX_RECORD_NAME, { summaries: getState().summaries })
-        .catch(() => recordStore.deleteRecords([INDEX_RECORD_NAME]));
+      await replaceIndex();
     });
 
+  // Needs no index, so it also works when the index cannot be loaded.
+  async function removeAllReads() {
+    const ids = await listStoredReadIds(recordStore);
+    await recordStore.deleteRecords([
+      INDEX_RECORD_NAME,
+      ...ids.map(getReadRecordName),
+    ]);
+    setState({ status: 'ready', summaries: [] });
+    await readFiles
+      .deleteOrphanedFiles({ summaries: [], damagedIds: [] })
+      .catch(ignoreError);
+  }
+
   const deleteAllReads = () =>
-    enqueueTask(async () => {
-      await recordStore.deleteRecords([INDEX_RECORD_NAME]);
-      await removeReads(await listStoredReadIds(recordStore));
-      setState({ status: 'ready' });
-    });
+    enqueueTask(() => removeAllReads().catch(handleWriteFailure));
 
   return {
     deleteAllReads,

@@ -21,7 +21,8 @@ function skipDamagedRecord(error) {
  * After an interruption, only that summary can be stale, so only that read is loaded again, along
  * with any read that the index lacks.
  *
- * @returns {Promise<{summaries: object[], damagedIds: string[]}>} Summaries are newest first.
+ * @returns {Promise<{summaries: object[], damagedIds: string[], isRepaired: boolean}>} Summaries
+ *   are newest first. `isRepaired` is true if they differ from the stored index.
  */
 export async function loadRepairedIndex(recordStore) {
   const [index, storedIds] = await Promise.all([
@@ -55,5 +56,7 @@ export async function loadRepairedIndex(recordStore) {
   summaries.sort((first, second) =>
     first.createdAt < second.createdAt ? 1 : -1,
   );
-  return { summaries, damagedIds };
+  const isRepaired =
+    JSON.stringify(summaries) !== JSON.stringify(index?.summaries ?? []);
+  return { summaries, damagedIds, isRepaired };
 }

@@ -70,7 +70,8 @@ export function isValidRead(read) {
   return (
     hasValidMetadata(read) &&
     typeof read.text === 'string' &&
-    Array.isArray(read.extraImagePaths)
+    Array.isArray(read.extraImagePaths) &&
+    Array.isArray(read.cutOffEdges)
   );
 }
 

@@ -72,6 +72,8 @@ export function createSettingsRepository({ recordStore, locale, fontScale }) {
       isValidSettings({ ...defaults, ...storedSettings }),
     emptyValue: defaults,
   });
+  // Every write holds all changes since launch, so it also stores those whose own write failed.
+  const changedSettings = {};
 
   const getSettings = () => getState().settings;
 
@@ -94,10 +96,11 @@ export function createSettingsRepository({ recordStore, locale, fontScale }) {
 
   /** Applies `patch` at once. The promise rejects if it could not be stored. */
   function updateSettings(patch) {
+    Object.assign(changedSettings, patch);
     setState({ settings: { ...getSettings(), ...patch } });
     return record.updateValue(storedSettings => ({
       ...storedSettings,
-      ...patch,
+      ...changedSettings,
     }));
   }
 
