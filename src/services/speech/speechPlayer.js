@@ -14,6 +14,16 @@ import { startSpeechRequest } from './speechRequest';
 
 const IDLE_STATE = { status: 'idle', utterance: null, word: null };
 
+const NUMBER_AT_START = /^\p{N}/u;
+const NUMBER_PREFIX_AT_END = /(\S*\p{N}[^\S\n]+)*\S*$/u;
+
+/** Speech never resumes inside a number, where "1 1/2" would become "1/2" and ".5" would become "5". */
+function findResumeIndex(text, wordStart) {
+  return NUMBER_AT_START.test(text.slice(wordStart))
+    ? text.slice(0, wordStart).search(NUMBER_PREFIX_AT_END)
+    : wordStart;
+}
+
 /**
  * The only user of the speech engine. Each screen creates its own playback and controls only that
  * one; starting a playback pauses any other. The player's own state is `{isSpeaking}`.
@@ -43,8 +53,8 @@ export function createSpeechPlayer({
     const playback = { getState, pause, play, resume, stop, subscribe };
     let utterances = [];
     let utteranceIndex = 0;
-    // Where the current utterance resumes, as an index in its text.
-    let resumeIndex = 0;
+    // The length of the current utterance's text that has been spoken.
+    let spokenLength = 0;
     let stopRequest = null;
 
     function releaseEngine(nextState) {
@@ -57,7 +67,7 @@ export function createSpeechPlayer({
 
     function handleWord(word) {
       if (word.start !== getState().word?.start) {
-        resumeIndex = word.start;
+        spokenLength = word.start;
         setState({ word });
       }
     }
@@ -65,13 +75,17 @@ export function createSpeechPlayer({
     function handleEnd(outcome) {
       if (outcome === 'finish') {
         startUtterance(utteranceIndex + 1);
-      } else {
+      } else if (outcome === 'cancel') {
         // The engine cancels an utterance by itself when another app takes it over.
-        releaseEngine({ status: outcome === 'cancel' ? 'paused' : 'failed' });
+        releaseEngine({ status: 'paused' });
+      } else {
+        releaseEngine({ status: 'failed' });
+        // If the voice was uninstalled, resuming needs another one.
+        voiceCatalog.refreshVoices();
       }
     }
 
-    function speakFromResumeIndex(position) {
+    function speakRemainingText(position) {
       const { text, lang, voiceId } = utterances[utteranceIndex];
       const voice = voiceCatalog.selectVoice(lang, voiceId);
       if (!voice || !appLifecycle.isInForeground()) {
@@ -79,11 +93,13 @@ export function createSpeechPlayer({
         return;
       }
       if (activePlayback !== playback) {
-        activePlayback?.pause();
+        // In this order `isSpeaking` stays true, so no held announcement is released in between.
+        const previousPlayback = activePlayback;
         setActivePlayback(playback);
+        previousPlayback?.pause();
       }
 
-      const offset = resumeIndex;
+      const offset = findResumeIndex(text, spokenLength);
       lastUtteranceId += 1;
       const request = {
         utteranceId: lastUtteranceId,
@@ -107,8 +123,8 @@ export function createSpeechPlayer({
         return;
       }
       utteranceIndex = index;
-      resumeIndex = 0;
-      speakFromResumeIndex({
+      spokenLength = 0;
+      speakRemainingText({
         utterance,
         word: splitWords(utterance.text)[0] ?? null,
       });
@@ -130,7 +146,7 @@ export function createSpeechPlayer({
     function resume() {
       const { status, utterance, word } = getState();
       if (status === 'paused' || status === 'failed') {
-        speakFromResumeIndex({ utterance, word });
+        speakRemainingText({ utterance, word });
       }
     }
 

@@ -3,7 +3,7 @@ import { ignoreError } from '../../utils/errors';
 import { estimateSpeechDurationMs } from './wordTiming';
 
 const START_TIMEOUT_MS = 10000;
-// An utterance that takes this many times its estimated duration has stalled.
+// An utterance that sends no event for this many times its estimated duration has stalled.
 const STALL_FACTOR = 3;
 
 /**
@@ -20,6 +20,9 @@ const STALL_FACTOR = 3;
 export function startSpeechRequest(speechEngine, request, { onWord, onEnd }) {
   const { utteranceId, text, rate } = request;
   const words = splitWords(text);
+  const stallTimeoutMs =
+    START_TIMEOUT_MS + STALL_FACTOR * estimateSpeechDurationMs(text, rate);
+  let lastConfirmedWord = words[0];
   let isActive = true;
   let hasStarted = false;
   let estimateTimer;
@@ -43,6 +46,10 @@ export function startSpeechRequest(speechEngine, request, { onWord, onEnd }) {
   function handleFailure() {
     if (isActive) {
       stopRequest();
+      // The estimate keeps running during a stall, past words that were never spoken.
+      if (lastConfirmedWord) {
+        onWord(lastConfirmedWord);
+      }
       onEnd('error');
     }
   }
@@ -60,22 +67,21 @@ export function startSpeechRequest(speechEngine, request, { onWord, onEnd }) {
     }
   }
 
-  function handleStart() {
+  function handleProgress() {
+    clearTimeout(watchdogTimer);
+    watchdogTimer = setTimeout(handleFailure, stallTimeoutMs);
     if (!hasStarted) {
       hasStarted = true;
-      const timeoutMs =
-        START_TIMEOUT_MS + STALL_FACTOR * estimateSpeechDurationMs(text, rate);
-      clearTimeout(watchdogTimer);
-      watchdogTimer = setTimeout(handleFailure, timeoutMs);
       scheduleEstimatedWord(1);
     }
   }
 
   function handleWord(charIndex) {
-    handleStart();
+    handleProgress();
     clearTimeout(estimateTimer);
     const word = words.find(({ end }) => end > charIndex);
     if (word) {
+      lastConfirmedWord = word;
       onWord(word);
     }
   }
@@ -85,7 +91,7 @@ export function startSpeechRequest(speechEngine, request, { onWord, onEnd }) {
       return;
     }
     if (event.type === 'start') {
-      handleStart();
+      handleProgress();
     } else if (event.type === 'word') {
       handleWord(event.charIndex);
     } else {

@@ -7,15 +7,15 @@ import { truncateText } from '../../utils/text';
 const BREAK_PATTERNS = [
   /\s*\n\s*/g,
   /(?<=[,;:،])\s+/g,
-  /(?<![\d\s])\s+/g,
+  /(?<![\p{N}\s])\s+/gu,
   /\s+/g,
 ];
 
-/** Finds the whitespace at which to end a piece, in the second half of `textWindow`. */
+/** Finds the whitespace at which to end a piece. It must reach the second half of `textWindow`. */
 function findBreak(textWindow) {
   for (const pattern of BREAK_PATTERNS) {
     const match = [...textWindow.matchAll(pattern)].pop();
-    if (match && match.index >= textWindow.length / 2) {
+    if (match && match.index + match[0].length > textWindow.length / 2) {
       return match.index;
     }
   }

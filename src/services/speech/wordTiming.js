@@ -3,7 +3,7 @@
 const CHARACTER_DURATION_MS = 70;
 // A digit is spoken as a whole word.
 const EXTRA_CHARACTERS_PER_DIGIT = 4;
-const DIGIT = /[0-9\u0966-\u096F]/g;
+const DIGIT = /\p{Nd}/gu;
 
 export function estimateSpeechDurationMs(text, rate) {
   const digitCount = text.match(DIGIT)?.length ?? 0;
