@@ -1,7 +1,9 @@
+import { usesLatinScript } from '../constants/languages';
 import { getRelativeDay } from '../utils/dates';
 
 const DAY_AND_MONTH = { day: 'numeric', month: 'long' };
 const FULL_DATE = { ...DAY_AND_MONTH, year: 'numeric' };
+const UNGROUPED_NUMBER = /\p{Nd}+([.,]\p{Nd}+)?/u;
 
 // Constructing an Intl format takes milliseconds on a phone.
 const formatCache = new Map();
@@ -30,11 +32,39 @@ export function createFormatter({ t, lang, region, uses24HourClock }) {
   const numberLocale = region ? `${lang}-${region}` : lang;
   // English dates read "5 March 2027" in every region.
   const dateLocale = lang === 'en' ? 'en-GB' : lang;
+  // A 12-hour clock prints "am" and "pm" in Latin letters in other scripts too.
+  const hourCycle = usesLatinScript(lang) && !uses24HourClock ? 'h12' : 'h23';
 
   const formatNumber = (value, options) =>
     getFormat(Intl.NumberFormat, numberLocale, options).format(value);
   const formatDate = (date, options) =>
     getFormat(Intl.DateTimeFormat, dateLocale, options).format(date);
+
+  /** Has the currency's name, ASCII digits and no grouping, since voices misread other forms. */
+  function formatSpokenAmount({ total, currency }) {
+    const options = {
+      numberingSystem: 'latn',
+      useGrouping: false,
+      ...getFractionOptions(total, {
+        minimumFractionDigits: 0,
+        maximumFractionDigits: 0,
+      }),
+    };
+    const regionalNumber = formatNumber(Number(total), options);
+    if (!currency) {
+      return regionalNumber;
+    }
+    // The region decides only the decimal mark. ICU garbles currency names in some regions: in
+    // en-DE, 158 CLP becomes "CLP 15 Chilean pesos8".
+    return getFormat(Intl.NumberFormat, lang, {
+      ...options,
+      style: 'currency',
+      currency,
+      currencyDisplay: 'name',
+    })
+      .format(Number(total))
+      .replace(UNGROUPED_NUMBER, regionalNumber);
+  }
 
   /** "9 January", with the year unless it is the current one. */
   function formatDay(isoDateTime) {
@@ -59,7 +89,7 @@ export function createFormatter({ t, lang, region, uses24HourClock }) {
       time: formatDate(date, {
         hour: 'numeric',
         minute: '2-digit',
-        hourCycle: uses24HourClock ? 'h23' : 'h12',
+        hourCycle,
       }),
     });
   }
@@ -74,20 +104,7 @@ export function createFormatter({ t, lang, region, uses24HourClock }) {
           : { minimumFractionDigits: 2 }),
         ...getFractionOptions(total, {}),
       }),
-    /** Has the currency's name and no grouping, since voices misread symbols and separators. */
-    formatSpokenAmount: ({ total, currency }) =>
-      formatNumber(Number(total), {
-        useGrouping: false,
-        ...(currency && {
-          style: 'currency',
-          currency,
-          currencyDisplay: 'name',
-        }),
-        ...getFractionOptions(total, {
-          minimumFractionDigits: 0,
-          maximumFractionDigits: 0,
-        }),
-      }),
+    formatSpokenAmount,
     /** Takes YYYY-MM-DD, and never shifts with the time zone. */
     formatCalendarDate: isoDate =>
       formatDate(new Date(`${isoDate}T12:00:00Z`), {
