@@ -1,3 +1,4 @@
+import { ignoreError } from '../../utils/errors';
 import { createObservable } from '../../utils/observable';
 import { getImagePaths } from '../storage/readRecords';
 import { addPageToRead } from './readAssembly';
@@ -37,12 +38,13 @@ export function createReadSession(
     setState({ status: read ? 'ready' : 'failed', read });
   }
 
-  async function saveRead(read, temporaryPaths) {
+  async function saveRead() {
+    const { read, temporaryPaths } = getState();
     try {
       await historyRepository.saveRead(read, temporaryPaths);
-    } catch {
+    } catch (error) {
       setState({ isSaveFailed: true });
-      return;
+      throw error;
     }
     const unsavedEntries = Object.entries(getState().temporaryPaths).filter(
       ([imagePath]) => !temporaryPaths[imagePath],
@@ -52,6 +54,12 @@ export function createReadSession(
       temporaryPaths: Object.fromEntries(unsavedEntries),
     });
     await readFiles.deleteTemporaryFiles(Object.values(temporaryPaths));
+  }
+
+  function startSave() {
+    const save = saveRead();
+    lastSave = save.catch(ignoreError);
+    return save;
   }
 
   function setLastPage(readBeforeLastPage, page) {
@@ -64,10 +72,15 @@ export function createReadSession(
       temporaryPaths[getImagePaths(read).pop()] = page.temporaryImagePath;
     }
     setState({ status: 'ready', read, readBeforeLastPage, temporaryPaths });
-    lastSave = saveRead(read, temporaryPaths);
+    startSave();
   }
 
+  /** A star tells the user that the read is kept, so this rejects unless the read is stored. */
   async function setStarred(starred) {
+    await lastSave;
+    if (getState().isSaveFailed) {
+      await startSave();
+    }
     await historyRepository.setStarred(getState().read.id, starred);
     updateRead({ starred });
   }

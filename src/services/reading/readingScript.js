@@ -1,5 +1,5 @@
 import { splitParagraphs } from '../../utils/text';
-import { hasChangedNumbers } from '../translation/paragraphTranslation';
+import { hasChangedNumbers } from '../translation/numberCheck';
 import { createFactPassages } from './factPassages';
 import { createMessageFactory, splitIntoPassages } from './passages';
 

@@ -10,7 +10,7 @@ import {
   ignoreError,
   throwIfAborted,
 } from '../../utils/errors';
-import { truncateText } from '../../utils/text';
+import { truncateOutsideNumber, truncateText } from '../../utils/text';
 
 /**
  * One photo or shared text, ready for analysis.
@@ -141,7 +141,7 @@ export function createRecognitionPipeline({
       );
     }
     const trimmedText = sharedText.trim();
-    const text = truncateText(trimmedText, MAX_SHARED_TEXT_LENGTH);
+    const text = truncateOutsideNumber(trimmedText, MAX_SHARED_TEXT_LENGTH);
     const languages = await identifyLanguages(text);
     throwIfAborted(signal);
     return {

@@ -31,6 +31,12 @@ function createTranslationPack(lang, state) {
   };
 }
 
+function canDownload(connection, { allowsMeteredNetwork }) {
+  return (
+    connection === 'wifi' || (connection === 'metered' && allowsMeteredNetwork)
+  );
+}
+
 /** The packs that translating between two languages needs. */
 export function selectRequiredPacks(packs, sourceLang, targetLang) {
   return sourceLang === targetLang
@@ -103,15 +109,15 @@ export function createLanguagePackManager({
     );
   }
 
-  /** ML Kit's download stays pending while the phone is offline, so that counts as a failure. */
-  function downloadWhileOnline(lang, options) {
+  /** ML Kit's download stays pending without an allowed connection, so that counts as a failure. */
+  function downloadWhileConnected(lang, options) {
     let unsubscribe;
     return new Promise((resolve, reject) => {
       unsubscribe = subscribe(({ connection }) => {
-        if (connection === 'offline') {
+        if (!canDownload(connection, options)) {
           reject(
             new Error(
-              `The connection was lost during downloadModel("${lang}")`,
+              `connection became "${connection}" during downloadModel("${lang}")`,
             ),
           );
         }
@@ -130,18 +136,15 @@ export function createLanguagePackManager({
    */
   async function downloadPack(lang, { allowsMeteredNetwork }) {
     const { packs, connection } = getState();
-    const isAllowed =
-      connection === 'wifi' ||
-      (connection === 'metered' && allowsMeteredNetwork);
     if (
-      !isAllowed ||
+      !canDownload(connection, { allowsMeteredNetwork }) ||
       ['downloading', 'ready'].includes(findPack(packs, lang).state)
     ) {
       return;
     }
     savePackState(lang, 'downloading');
     try {
-      await downloadWhileOnline(lang, { allowsMeteredNetwork });
+      await downloadWhileConnected(lang, { allowsMeteredNetwork });
       savePackState(lang, 'ready');
     } catch {
       savePackState(lang, 'failed');

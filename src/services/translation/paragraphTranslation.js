@@ -1,4 +1,4 @@
-import { foldText } from '../../analysis/foldText';
+import { splitSentences } from '../../analysis/sentences';
 import { throwIfAborted } from '../../utils/errors';
 import { splitParagraphs } from '../../utils/text';
 import { splitIntoChunks } from '../speech/textChunks';
@@ -6,59 +6,59 @@ import { splitIntoChunks } from '../speech/textChunks';
 // Keeps each call well inside its timeout, and the progress moving.
 const MAX_CHUNK_LENGTH = 1000;
 
-const NUMBER = /\d+(?:[.,:/-]\d+)*/g;
-const THOUSANDS_SEPARATOR = /(?<=[1-9]\d{0,2})[.,](?=\d{3}(?!\d)|\d{2},\d{3})/g;
+/** Splits at the line breaks that end a sentence: after table rows, list items and headings. */
+function splitRows(paragraph, lang) {
+  const rows = [];
+  for (const { start, end } of splitSentences(paragraph, lang)) {
+    const lastRow = rows[rows.length - 1];
+    if (lastRow && !paragraph.slice(lastRow.end, start).includes('\n')) {
+      lastRow.end = end;
+    } else {
+      rows.push({ start, end });
+    }
+  }
+  return rows.map(({ start, end }) => paragraph.slice(start, end));
+}
+
+async function translateAndJoin(parts, translatePart, separator) {
+  const translatedParts = [];
+  for (const part of parts) {
+    translatedParts.push(await translatePart(part));
+  }
+  return translatedParts.join(separator);
+}
 
 /**
- * Translates `text` paragraph by paragraph, since line breaks do not survive a translation call.
- * The result has as many paragraphs as `text`.
+ * Translates each paragraph and row of `text` separately. Line breaks do not survive a translation
+ * call, and without them one row's amount would run into the next row. The result has as many
+ * paragraphs as `text`.
  */
-export async function translateParagraphs(
+export function translateParagraphs(
   translator,
   { text, sourceLang, targetLang, onProgress, signal },
 ) {
-  const translatedParagraphs = [];
   let completedLength = 0;
-  for (const paragraph of splitParagraphs(text)) {
-    const translatedChunks = [];
-    for (const chunk of splitIntoChunks(
-      paragraph,
+
+  async function translateChunk(chunk) {
+    const translatedChunk = await translator.translate(
+      chunk.text,
       sourceLang,
-      MAX_CHUNK_LENGTH,
-    )) {
-      const translatedChunk = await translator.translate(
-        chunk.text,
-        sourceLang,
-        targetLang,
-      );
-      throwIfAborted(signal);
-      // An empty result would drop text silently.
-      translatedChunks.push(
-        splitParagraphs(translatedChunk).join('\n') || chunk.text,
-      );
-      completedLength += chunk.text.length;
-      onProgress(completedLength / text.length);
-    }
-    translatedParagraphs.push(translatedChunks.join(' '));
+      targetLang,
+    );
+    throwIfAborted(signal);
+    completedLength += chunk.text.length;
+    onProgress(completedLength / text.length);
+    // An empty result would drop text silently.
+    return splitParagraphs(translatedChunk).join('\n') || chunk.text;
   }
-  return translatedParagraphs.join('\n\n');
-}
 
-/** Lists a paragraph's numbers so that word order, digit script and separator style do not matter. */
-function serializeNumbers(paragraph) {
-  const numbers = foldText(paragraph).match(NUMBER) ?? [];
-  return numbers
-    .map(number => number.replace(THOUSANDS_SEPARATOR, '').replace(/\D/g, '.'))
-    .sort()
-    .join(' ');
-}
+  function translateRow(row) {
+    const chunks = splitIntoChunks(row, sourceLang, MAX_CHUNK_LENGTH);
+    return translateAndJoin(chunks, translateChunk, ' ');
+  }
 
-/** Whether any paragraph gained, lost or changed a number in translation. */
-export function hasChangedNumbers(text, translatedText) {
-  const translatedParagraphs = splitParagraphs(translatedText);
-  return splitParagraphs(text).some(
-    (paragraph, index) =>
-      serializeNumbers(paragraph) !==
-      serializeNumbers(translatedParagraphs[index] ?? ''),
-  );
+  const translateParagraph = paragraph =>
+    translateAndJoin(splitRows(paragraph, sourceLang), translateRow, '\n');
+
+  return translateAndJoin(splitParagraphs(text), translateParagraph, '\n\n');
 }
