@@ -31,8 +31,9 @@ export function createCameraGuide({ speechPlayer, onHint }) {
     }
   }
 
-  /** Restarts the interval, to leave room for another prompt. */
+  /** Leaves room for another prompt, after which the previous hint may be given again. */
   function postponeHints() {
+    lastHint = null;
     lastHintAtMs = Date.now();
   }
 

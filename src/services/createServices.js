@@ -72,10 +72,13 @@ export function createServices(untimedAdapters, fontScale = 1) {
 /** Loads stored data and subscribes to the phone. Returns a function that unsubscribes. */
 export function startServices(services) {
   const { i18n, settingsRepository } = services;
+  // `i18n.language` changes only after the catalogue has loaded.
+  let requestedLang = null;
 
   function syncInterfaceLang() {
     const lang = settingsRepository.getInterfaceLang();
-    if (lang !== i18n.language) {
+    if (lang !== requestedLang) {
+      requestedLang = lang;
       i18n.changeLanguage(lang);
     }
   }

@@ -34,26 +34,35 @@ export function createReadSharer({
 
   /** Rejects as soon as `signal` aborts or the engine stops reporting progress. */
   function synthesizeAudio(request, { onProgress, signal }) {
+    let isActive = true;
     let watchdogTimer;
     return new Promise((resolve, reject) => {
+      // A cancellation applies to the engine's current synthesis, which may be a later one.
       function abortSynthesis(code) {
-        reject(createCodedError(code, `File synthesis ended with ${code}`));
-        speechEngine.cancelFileSynthesis().catch(ignoreError);
+        if (isActive) {
+          reject(createCodedError(code, `File synthesis ended with ${code}`));
+          speechEngine.cancelFileSynthesis().catch(ignoreError);
+        }
       }
       function handleProgress(fraction) {
-        clearTimeout(watchdogTimer);
-        watchdogTimer = setTimeout(
-          () => abortSynthesis('TIMEOUT'),
-          AUDIO_PROGRESS_TIMEOUT_MS,
-        );
-        onProgress(fraction);
+        if (isActive) {
+          clearTimeout(watchdogTimer);
+          watchdogTimer = setTimeout(
+            () => abortSynthesis('TIMEOUT'),
+            AUDIO_PROGRESS_TIMEOUT_MS,
+          );
+          onProgress(fraction);
+        }
       }
       signal.addEventListener('abort', () => abortSynthesis('CANCELLED'));
       handleProgress(0);
       speechEngine
         .synthesizeToFile({ ...request, onProgress: handleProgress })
         .then(resolve, reject);
-    }).finally(() => clearTimeout(watchdogTimer));
+    }).finally(() => {
+      isActive = false;
+      clearTimeout(watchdogTimer);
+    });
   }
 
   /** Speaks `text` into a WAV file with the chosen voice and rate, and resolves its path. */
