@@ -7,8 +7,16 @@ import { useServices } from '../../context/ServicesContext';
 import { Settings } from '../../theme/icons';
 
 const SettingsFailureScreen = () => {
-  const { settingsRepository } = useServices();
+  const { contactRepository, historyRepository, settingsRepository } =
+    useServices();
   const { t } = useLocale();
+
+  // The other repositories use the same storage, so they will have failed too.
+  const handleRetry = () => {
+    settingsRepository.loadSettings();
+    contactRepository.loadContacts();
+    historyRepository.loadIndex();
+  };
 
   return (
     <MessageLayout
@@ -20,7 +28,7 @@ const SettingsFailureScreen = () => {
       <Button
         variant="secondary"
         title={t('common.tryAgain')}
-        onPress={settingsRepository.loadSettings}
+        onPress={handleRetry}
       />
       <Button
         title={t('errors.continue')}

@@ -37,7 +37,7 @@ export const ReadingView = ({ session }) => {
   const { translation, hasUsableTranslation, setIsTranslationShown } =
     useTranslationToggle(read);
   const { script, isReadyToSpeak } = useReadingScript(read, translation);
-  const { playback, replay, togglePlayback } = useReadingPlayback({
+  const { pause, playback, replay, togglePlayback } = useReadingPlayback({
     session,
     script,
     translation,
@@ -52,7 +52,7 @@ export const ReadingView = ({ session }) => {
     () => ({
       addPage: () => navigation.navigate('Camera', { readId: read.id }),
       openPanel: panel => {
-        playback.pause();
+        pause();
         setOpenPanel(panel);
       },
       retakePage: () =>
@@ -64,7 +64,7 @@ export const ReadingView = ({ session }) => {
           : navigation.replace('Camera'),
       showPhoto: () => navigation.navigate('Photo', { readId: read.id }),
     }),
-    [navigation, playback, read.id, session],
+    [navigation, pause, read.id, session],
   );
 
   const closePanel = () => setOpenPanel(null);

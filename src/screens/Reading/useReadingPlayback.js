@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
@@ -35,6 +35,7 @@ export function useReadingPlayback({
   const { showError } = useToast();
   const playback = usePlayback();
   const previousContentRef = useRef(null);
+  const startTimerRef = useRef(undefined);
 
   useEffect(() => {
     if (!isReadyToSpeak) {
@@ -58,12 +59,12 @@ export function useReadingPlayback({
       return undefined;
     }
     playback.stop();
-    const timer = setTimeout(() => {
+    startTimerRef.current = setTimeout(() => {
       if (playback.getState().status === 'idle' && navigation.isFocused()) {
         playback.play(utterances);
       }
     }, SCREEN_READER_DELAY_MS);
-    return () => clearTimeout(timer);
+    return () => clearTimeout(startTimerRef.current);
   }, [
     announcer,
     isReadyToSpeak,
@@ -73,6 +74,11 @@ export function useReadingPlayback({
     session,
     translation,
   ]);
+
+  const pause = useCallback(() => {
+    clearTimeout(startTimerRef.current);
+    playback.pause();
+  }, [playback]);
 
   function replay() {
     if (script.utterances.length > 0) {
@@ -95,5 +101,5 @@ export function useReadingPlayback({
     }
   }
 
-  return { playback, replay, togglePlayback };
+  return { pause, playback, replay, togglePlayback };
 }

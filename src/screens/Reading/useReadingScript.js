@@ -53,7 +53,8 @@ export function useReadingScript(read, translation) {
   const areVoicesLoaded = useAreVoicesLoaded();
   // A medicine can expire while its read stays open in the background.
   useIsInForeground();
-  const today = keyFacts?.expiry ? getLocalIsoDate(new Date()) : null;
+  const isExpired =
+    Boolean(keyFacts?.expiry) && keyFacts.expiry < getLocalIsoDate(new Date());
   // Joined into a string, so that a refresh which finds the same voices changes nothing.
   const langsWithoutVoice = useObservable(voiceCatalog, ({ status }) =>
     [speechFormatter.lang, lang, bodyLang]
@@ -79,11 +80,13 @@ export function useReadingScript(read, translation) {
         displayFormatter,
         speechFormatter,
         hasVoice: voiceLang => !langsWithoutVoice.includes(voiceLang),
-        today,
+        isExpired,
+        today: getLocalIsoDate(new Date()),
       }),
     [
       cutOffEdges,
       displayFormatter,
+      isExpired,
       isTruncated,
       keyFacts,
       kind,
@@ -92,7 +95,6 @@ export function useReadingScript(read, translation) {
       lowConfidence,
       speechFormatter,
       text,
-      today,
       translation,
     ],
   );

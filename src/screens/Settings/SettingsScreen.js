@@ -22,7 +22,7 @@ import { SeeingSection } from './SeeingSection';
 const SettingsScreen = ({ navigation }) => {
   const { contactRepository, historyRepository } = useServices();
   const { t } = useLocale();
-  const { contacts } = useObservable(contactRepository);
+  const { contacts, status: contactsStatus } = useObservable(contactRepository);
   const autoReadOnShortcut = useSetting('autoReadOnShortcut');
   const updateSettings = useUpdateSettings();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -47,10 +47,13 @@ const SettingsScreen = ({ navigation }) => {
         <OptionRow
           icon={Users}
           title={t('contacts.title')}
-          description={t('settings.contactCount', {
-            total: contacts.length,
-            limit: MAX_CONTACT_COUNT,
-          })}
+          description={
+            contactsStatus === 'ready' &&
+            t('settings.contactCount', {
+              total: contacts.length,
+              limit: MAX_CONTACT_COUNT,
+            })
+          }
           onPress={() => navigation.navigate('Contacts')}
         />
       </Section>
