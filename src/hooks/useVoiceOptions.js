@@ -3,7 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import { useObservable } from './useObservable';
 import { useSetting } from './useSetting';
 
-/** The listening language's voices as `{id, name, isSelected}`, with names that people can read. */
+/** The listening language's voices, with names that people can read. */
 export function useVoiceOptions() {
   const { voiceCatalog } = useServices();
   const { t, formatRegion } = useLocale();
@@ -13,14 +13,18 @@ export function useVoiceOptions() {
   useSetting('voiceId');
 
   const selectedVoice = voiceCatalog.selectVoice(lang);
-  return voiceCatalog.listVoices(lang).map((voice, index) => ({
-    id: voice.id,
-    name: voice.region
-      ? t('voice.nameWithRegion', {
-          index: index + 1,
-          region: formatRegion(voice.region),
-        })
-      : t('voice.name', { index: index + 1 }),
-    isSelected: voice === selectedVoice,
-  }));
+  return voiceCatalog.listVoices(lang).map((voice, index) => {
+    const region = voice.region && formatRegion(voice.region);
+    const name = t('voice.name', { index: index + 1 });
+    const fullName = region
+      ? t('voice.nameWithRegion', { index: index + 1, region })
+      : name;
+    return {
+      id: voice.id,
+      name,
+      region,
+      fullName,
+      isSelected: voice === selectedVoice,
+    };
+  });
 }

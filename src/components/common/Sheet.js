@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/LocaleContext';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { Button } from './Button';
@@ -17,7 +18,17 @@ export const Sheet = ({
 }) => {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const titleRef = useScreenReaderFocus();
+
+  const closeButton = (
+    <Button
+      variant="secondary"
+      size={isLandscape ? 'small' : 'regular'}
+      title={closeLabel ?? t('common.close')}
+      onPress={onClose}
+    />
+  );
 
   return (
     <ModalPanel
@@ -27,17 +38,20 @@ export const Sheet = ({
       panelStyle={[
         styles.panel,
         isFullHeight && styles.fill,
-        { paddingBottom: insets.bottom + SPACING.lg },
+        { paddingBottom: insets.bottom },
       ]}
     >
-      <ThemedText
-        ref={titleRef}
-        role="heading"
-        variant="title"
-        style={styles.sideMargins}
-      >
-        {title}
-      </ThemedText>
+      <View style={[styles.header, isLandscape && styles.landscapeHeader]}>
+        <ThemedText
+          ref={titleRef}
+          role="heading"
+          variant="title"
+          style={styles.fill}
+        >
+          {title}
+        </ThemedText>
+        {isLandscape && closeButton}
+      </View>
       {isFullHeight ? (
         <View style={[styles.content, styles.fill]}>{children}</View>
       ) : (
@@ -45,12 +59,7 @@ export const Sheet = ({
           {children}
         </ScrollView>
       )}
-      <Button
-        variant="secondary"
-        title={closeLabel ?? t('common.close')}
-        onPress={onClose}
-        style={styles.sideMargins}
-      />
+      {!isLandscape && <View style={styles.footer}>{closeButton}</View>}
     </ModalPanel>
   );
 };
@@ -58,16 +67,27 @@ export const Sheet = ({
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end' },
   panel: {
-    paddingTop: SPACING.xl,
     borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
   fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xl,
+  },
+  landscapeHeader: { paddingTop: SPACING.lg },
   content: {
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  sideMargins: { marginHorizontal: SPACING.lg },
+  footer: {
+    paddingBottom: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
 });

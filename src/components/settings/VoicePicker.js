@@ -28,10 +28,11 @@ export const VoicePicker = () => {
     <>
       <SampleSentence sample={sample} />
       <View role="radiogroup" aria-label={t('voice.title')} style={styles.list}>
-        {voiceOptions.map(({ id, name, isSelected }) => (
+        {voiceOptions.map(({ id, name, region, fullName, isSelected }) => (
           <View key={id} style={styles.option}>
             <RadioCard
               title={name}
+              description={region}
               isSelected={isSelected}
               onPress={() => selectVoice(id)}
               style={styles.radio}
@@ -39,7 +40,7 @@ export const VoicePicker = () => {
             <IconButton
               variant="tinted"
               icon={Volume2}
-              label={t('voice.hearVoice', { name })}
+              label={t('voice.hearVoice', { name: fullName })}
               onPress={() => sample.playSample(id)}
               style={styles.sampleButton}
             />

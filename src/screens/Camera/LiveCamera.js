@@ -1,33 +1,25 @@
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
-import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
-import {
-  Camera,
-  ChevronLeft,
-  CircleAlert,
-  Flashlight,
-  ImageIcon,
-} from '../../theme/icons';
+import { Camera, CircleAlert } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palettes';
 import { CameraHint } from './CameraHint';
+import { CameraToolbar } from './CameraToolbar';
 import { FrameGuide } from './FrameGuide';
 import { useLiveCamera } from './useLiveCamera';
 
-const LANDSCAPE_SHUTTER_WIDTH = 220;
+const LANDSCAPE_SHUTTER_WIDTH = 140;
 
 export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
   const { Preview } = useServices().adapters.camera;
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompact();
   const isLandscape = useIsLandscape();
   const shutterRef = useScreenReaderFocus();
   const camera = useLiveCamera(cameraOptions);
@@ -55,35 +47,7 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
       <View style={[styles.statusBarScrim, { height: insets.top }]} />
       <View style={[styles.overlay, isLandscape && styles.landscapeOverlay]}>
         <View style={styles.viewfinder}>
-          <View style={styles.toolbar}>
-            <IconButton
-              variant="media"
-              icon={ChevronLeft}
-              label={t('common.back')}
-              onPress={onBack}
-            />
-            <View style={styles.tools}>
-              {camera.hasTorch && (
-                <Button
-                  role="switch"
-                  aria-checked={camera.isTorchOn}
-                  size="small"
-                  variant={camera.isTorchOn ? 'highlight' : 'media'}
-                  icon={isCompact && !camera.isTorchOn ? undefined : Flashlight}
-                  isIconFilled={camera.isTorchOn}
-                  title={t('camera.light')}
-                  onPress={camera.toggleTorch}
-                />
-              )}
-              <Button
-                size="small"
-                variant="media"
-                icon={isCompact ? undefined : ImageIcon}
-                title={t('camera.pickPhoto')}
-                onPress={camera.pickPhoto}
-              />
-            </View>
-          </View>
+          <CameraToolbar camera={camera} onBack={onBack} />
           <FrameGuide>
             {errorMessage && (
               <Notice icon={CircleAlert} tone="error" title={errorMessage} />
@@ -99,7 +63,7 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
         </View>
         <Button
           ref={shutterRef}
-          size="shutter"
+          size={isLandscape ? 'large' : 'shutter'}
           icon={Camera}
           title={t(isReading ? 'camera.reading' : 'camera.shutter')}
           isLoading={isReading}
@@ -129,18 +93,13 @@ const styles = StyleSheet.create({
   },
   landscapeOverlay: { flexDirection: 'row' },
   viewfinder: { flex: 1, gap: SPACING.md, pointerEvents: 'box-none' },
-  toolbar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  tools: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-  },
   shutter: {
     borderColor: MEDIA_COLORS.foreground,
     borderRadius: RADIUS.sheet,
     borderWidth: 3,
   },
-  landscapeShutter: { flexDirection: 'column', width: LANDSCAPE_SHUTTER_WIDTH },
+  landscapeShutter: {
+    flexDirection: 'column',
+    minWidth: LANDSCAPE_SHUTTER_WIDTH,
+  },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { MessageLayout } from '../../components/common/MessageLayout';
 import { TopBar } from '../../components/common/TopBar';
@@ -10,12 +11,17 @@ const SettingsFailureScreen = () => {
   const { contactRepository, historyRepository, settingsRepository } =
     useServices();
   const { t } = useLocale();
+  const [isRetrying, setIsRetrying] = useState(false);
 
   // The other repositories use the same storage, so they will have failed too.
-  const handleRetry = () => {
-    settingsRepository.loadSettings();
-    contactRepository.loadContacts();
-    historyRepository.loadIndex();
+  const handleRetry = async () => {
+    setIsRetrying(true);
+    await Promise.all([
+      settingsRepository.loadSettings(),
+      contactRepository.loadContacts(),
+      historyRepository.loadIndex(),
+    ]);
+    setIsRetrying(false);
   };
 
   return (
@@ -28,6 +34,7 @@ const SettingsFailureScreen = () => {
       <Button
         variant="secondary"
         title={t('common.tryAgain')}
+        isLoading={isRetrying}
         onPress={handleRetry}
       />
       <Button

@@ -1,22 +1,20 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/common/Icon';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Touchable } from '../../components/common/Touchable';
 import { useLocale } from '../../context/LocaleContext';
 import { useAppTheme, useStyles } from '../../context/ThemeContext';
+import { useIsTall } from '../../hooks/useIsTall';
 import { Camera } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
-// Below this window height the button shrinks, so that all three buttons show without scrolling.
-const TALL_WINDOW_HEIGHT = 760;
 const HALO_SCALES = [1.43, 1.22];
 
 export const ReadButton = ({ onPress, style }) => {
   const { t } = useLocale();
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= TALL_WINDOW_HEIGHT;
+  const isTall = useIsTall();
   const lensSize = isTall ? 148 : 60;
 
   return (

@@ -7,10 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { EmptyState } from '../../components/common/EmptyState';
 import { useLocale } from '../../context/LocaleContext';
-import { ImageOff } from '../../theme/icons';
-import { SPACING } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palettes';
 import { clampNumber } from '../../utils/numbers';
 
@@ -27,9 +24,8 @@ function clampOffset({ x, y }, frame, scale) {
 }
 
 /** A photo that zooms by pinch or by `zoom`, and moves by drag or by a press on the point to centre. */
-export const Magnifier = ({ uri, zoom, onZoomChange }) => {
+export const Magnifier = ({ uri, zoom, onZoomChange, onError }) => {
   const { t } = useLocale();
-  const [isMissing, setIsMissing] = useState(false);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(zoom);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -77,13 +73,6 @@ export const Magnifier = ({ uri, zoom, onZoomChange }) => {
     };
   });
 
-  if (isMissing) {
-    return (
-      <View style={styles.message}>
-        <EmptyState icon={ImageOff} title={t('photo.missing')} />
-      </View>
-    );
-  }
   return (
     <GestureDetector
       gesture={Gesture.Race(
@@ -106,7 +95,7 @@ export const Magnifier = ({ uri, zoom, onZoomChange }) => {
             resizeMethod="none"
             resizeMode="contain"
             source={{ uri }}
-            onError={() => setIsMissing(true)}
+            onError={onError}
             style={styles.fill}
           />
         </Animated.View>
@@ -122,5 +111,4 @@ const styles = StyleSheet.create({
     backgroundColor: MEDIA_COLORS.background,
   },
   fill: { flex: 1 },
-  message: { flex: 1, padding: SPACING.lg },
 });

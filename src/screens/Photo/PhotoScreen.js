@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
 import { CaptionedValue } from '../../components/common/CaptionedValue';
 import { IconButton } from '../../components/common/IconButton';
+import { MessageLayout } from '../../components/common/MessageLayout';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { Stepper } from '../../components/common/Stepper';
 import { TopBar } from '../../components/common/TopBar';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useObservable } from '../../hooks/useObservable';
-import { ChevronLeft, ChevronRight } from '../../theme/icons';
+import { ChevronLeft, ChevronRight, ImageOff } from '../../theme/icons';
 import { SPACING } from '../../theme/metrics';
 import { Magnifier, ZOOM_RANGE } from './Magnifier';
 
@@ -23,6 +25,8 @@ const PhotoScreen = ({ navigation, route }) => {
   const photoPaths = session.getPhotoPaths();
   const [pageIndex, setPageIndex] = useState(0);
   const [zoom, setZoom] = useState(ZOOM_RANGE.min);
+  const [missingPath, setMissingPath] = useState(null);
+  const photoPath = photoPaths[pageIndex];
   const pageCount = photoPaths.length;
 
   const renderPageButton = (icon, label, targetIndex) => (
@@ -62,6 +66,14 @@ const PhotoScreen = ({ navigation, route }) => {
     />
   );
 
+  if (photoPath === missingPath) {
+    return (
+      <MessageLayout topBar={topBar} icon={ImageOff} title={t('photo.missing')}>
+        <Button title={t('common.close')} onPress={navigation.goBack} />
+      </MessageLayout>
+    );
+  }
+
   const footer = (
     <View style={styles.footer}>
       <Stepper
@@ -85,9 +97,10 @@ const PhotoScreen = ({ navigation, route }) => {
     <ScreenLayout isScrollable={false} topBar={topBar} footer={footer}>
       <Magnifier
         key={pageIndex}
-        uri={adapters.fileSystem.getFileUri(photoPaths[pageIndex])}
+        uri={adapters.fileSystem.getFileUri(photoPath)}
         zoom={zoom}
         onZoomChange={setZoom}
+        onError={() => setMissingPath(photoPath)}
       />
     </ScreenLayout>
   );

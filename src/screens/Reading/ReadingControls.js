@@ -20,7 +20,12 @@ import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { Languages, Pause, Play, RotateCcw } from '../../theme/icons';
-import { CONTENT_COLUMN, SPACING, TARGET_SIZE } from '../../theme/metrics';
+import {
+  CONTENT_COLUMN,
+  RADIUS,
+  SPACING,
+  TARGET_SIZE,
+} from '../../theme/metrics';
 
 const SIDE_PANEL_WIDTH = 320;
 const MIN_SLIDER_WIDTH = 110;
@@ -60,7 +65,7 @@ export const ReadingControls = ({
         styles.content,
         (isCompact || isLandscape) && styles.narrowContent,
         fontScale >= LARGE_FONT_SCALE && styles.reversedContent,
-        { paddingBottom: insets.bottom + SPACING.sm },
+        { paddingBottom: (isLandscape ? 0 : insets.bottom) + SPACING.sm },
       ]}
     >
       <View style={styles.adjustmentRow}>
@@ -76,7 +81,7 @@ export const ReadingControls = ({
           valueText={formatPercent(textScale)}
           range={TEXT_SCALE_RANGE}
           onChange={newTextScale => updateSettings({ textScale: newTextScale })}
-          style={styles.slider}
+          style={[styles.slider, isLandscape && styles.fullWidthSlider]}
         >
           <CaptionedValue
             caption={t('settings.textSize')}
@@ -125,9 +130,11 @@ const buildStyles = ({ colors, borderWidth }) =>
     bottomPanel: { borderTopWidth: borderWidth },
     sidePanel: {
       width: SIDE_PANEL_WIDTH,
-      maxWidth: '50%',
-      borderLeftWidth: borderWidth,
-      borderRightWidth: borderWidth,
+      maxWidth: '45%',
+      margin: SPACING.sm,
+      marginVertical: SPACING.lg,
+      borderRadius: RADIUS.card,
+      borderWidth,
     },
     content: {
       ...CONTENT_COLUMN,
@@ -147,6 +154,7 @@ const buildStyles = ({ colors, borderWidth }) =>
       rowGap: SPACING.sm,
     },
     slider: { flexBasis: MIN_SLIDER_WIDTH, flexGrow: 1 },
+    fullWidthSlider: { flexBasis: '100%' },
     sliderCaption: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionRow } from '../../components/common/OptionRow';
 import { Sheet } from '../../components/common/Sheet';
@@ -7,19 +8,38 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAbortableTask } from '../../hooks/useAbortableTask';
 import { useHasVoice } from '../../hooks/useHasVoice';
+import { hasChangedNumbers } from '../../services/translation/numberCheck';
 import { AudioLines, FileText, HeartHandshake } from '../../theme/icons';
 import { TaskProgress } from './TaskProgress';
 
+/** The recipient cannot see the screen, so its warnings of wrong words or numbers go first. */
+function useTextWithWarnings(read, body) {
+  const { t } = useTranslation('translation', { lng: body.lang });
+  const isTranslation = body.lang !== read.lang;
+  return [
+    read.lowConfidence && t('reading.notices.lowConfidence'),
+    isTranslation &&
+      hasChangedNumbers(read.text, body.text) &&
+      t('translate.numbersChanged'),
+    body.text,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
 /** `body` is the `{text, lang}` on screen: the paper's own or its translation. */
-export const ShareReadSheet = ({ session, body: { text, lang }, onClose }) => {
+export const ShareReadSheet = ({ session, body, onClose }) => {
   const { readSharer } = useServices();
   const { t } = useLocale();
   const { startTask } = useAbortableTask();
+  const { read } = session.getState();
+  const { lang } = body;
+  const text = useTextWithWarnings(read, body);
   const hasVoice = useHasVoice(lang);
   const [canCreateAudio, setCanCreateAudio] = useState(false);
   const [audioFraction, setAudioFraction] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
-  const readId = session.getState().read.id;
+  const readId = read.id;
 
   useEffect(() => {
     readSharer.canCreateAudioFile().then(setCanCreateAudio);
@@ -76,17 +96,20 @@ export const ShareReadSheet = ({ session, body: { text, lang }, onClose }) => {
       {errorMessage && <StatusMessage title={errorMessage} />}
       <View>
         <OptionRow
+          keepsIcon
           icon={HeartHandshake}
           title={t('share.family')}
           onPress={handleSendToFamily}
         />
         <OptionRow
+          keepsIcon
           icon={FileText}
           title={t('share.text')}
           onPress={() => closeAfterSharing(readSharer.shareText(text))}
         />
         {canCreateAudio && hasVoice && (
           <OptionRow
+            keepsIcon
             icon={AudioLines}
             title={t('share.audio')}
             onPress={handleShareAudio}

@@ -33,7 +33,7 @@ export const ListeningSection = () => {
         <OptionRow
           icon={MicVocal}
           title={t('voice.title')}
-          description={selectedVoice?.name ?? t('voice.none')}
+          description={selectedVoice?.fullName ?? t('voice.none')}
           onPress={() => navigation.navigate('Voice')}
         />
         <ControlRow

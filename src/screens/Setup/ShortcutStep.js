@@ -5,6 +5,7 @@ import { ThemedText } from '../../components/common/ThemedText';
 import { ShortcutControl } from '../../components/settings/ShortcutControl';
 import { useLocale } from '../../context/LocaleContext';
 import { useAppTheme, useStyles } from '../../context/ThemeContext';
+import { useIsTall } from '../../hooks/useIsTall';
 import { Camera } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
@@ -13,9 +14,10 @@ export const ShortcutStep = () => {
   const { t } = useLocale();
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
+  const isTall = useIsTall();
 
   return (
-    <Card>
+    <Card style={!isTall && styles.buttonFirst}>
       <View aria-hidden style={styles.illustration}>
         <View style={styles.iconRow}>
           <View style={styles.otherIcon} />
@@ -33,6 +35,7 @@ export const ShortcutStep = () => {
 
 const buildStyles = ({ colors, accentShadow }) =>
   StyleSheet.create({
+    buttonFirst: { flexDirection: 'column-reverse' },
     illustration: {
       alignItems: 'center',
       gap: SPACING.sm,
