@@ -41,9 +41,17 @@ window.clearTimeout = timer => {
   clearTimeout(timer);
 };
 
+// React schedules renders with `setImmediate` where it exists, which makes them render timers too.
+window.setImmediate = callback => window.setTimeout(callback);
+
 /** Sets the date to `LAUNCH_TIME_MS`, from which it keeps running. */
 export function resetClock() {
   offsetMs = LAUNCH_TIME_MS - SystemDate.now();
+}
+
+/** Moves the date forward without firing any timer. */
+export function advanceClock(durationMs) {
+  offsetMs += durationMs;
 }
 
 export function hasRenderTimers() {

@@ -14,6 +14,12 @@ export function isScrollView(element) {
   return ['auto', 'scroll'].includes(getComputedStyle(element).overflowY);
 }
 
+export function findScrollView(element) {
+  return !element || isScrollView(element)
+    ? element
+    : findScrollView(element.parentElement);
+}
+
 /** How much taller the window would have to be for nothing to scroll. */
 export function getHiddenContentHeight() {
   const hiddenHeights = listElements('*')
@@ -25,4 +31,17 @@ export function getHiddenContentHeight() {
 export function scrollToEnd() {
   const scrollView = listElements('*').find(isScrollView);
   scrollView.scrollTop = scrollView.scrollHeight;
+}
+
+/** A word that breaks across lines is in view if its first line is. */
+export function getSpokenWord() {
+  const [word] = listElements('[data-testid=spoken-word]');
+  const [line] = word.getClientRects();
+  const bounds = findScrollView(word).getBoundingClientRect();
+  return {
+    text: word.textContent,
+    isInView:
+      Math.ceil(line.top) >= bounds.top &&
+      Math.floor(line.bottom) <= bounds.bottom,
+  };
 }

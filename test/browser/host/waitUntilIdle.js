@@ -4,14 +4,16 @@ const IDLE_FRAME_COUNT = 2;
 
 function isRendering() {
   return (
-    hasRenderTimers() ||
-    document.getAnimations().some(isFiniteAnimation) ||
-    [...document.images].some(image => !image.complete)
+    hasRenderTimers() || [...document.images].some(image => !image.complete)
   );
 }
 
-function isFiniteAnimation({ effect, playState }) {
-  return playState === 'running' && effect.getTiming().iterations < Infinity;
+/** The safe-area library learns of new insets through the end of a CSS transition. */
+function finishTransitions() {
+  document
+    .getAnimations()
+    .filter(animation => animation instanceof CSSTransition)
+    .forEach(transition => transition.finish());
 }
 
 /** Resolves after consecutive frames with no change to the document and none pending. */
@@ -27,8 +29,9 @@ export async function waitUntilIdle() {
     subtree: true,
   });
   while (idleFrameCount < IDLE_FRAME_COUNT) {
+    finishTransitions();
     await new Promise(requestAnimationFrame);
-    // A background task runs after the frame's resize observers and any render that React has queued.
+    // A background task runs after the frame's resize observers.
     await window.scheduler.postTask(() => {}, { priority: 'background' });
     idleFrameCount = isRendering() ? 0 : idleFrameCount + 1;
   }

@@ -2,7 +2,6 @@ import { createKeyFacts } from '../../../src/analysis/facts/keyFacts';
 import { MAX_PAGE_COUNT } from '../../../src/constants/limits';
 import { NO_VOICES, createLongText, hangCall, rejectCall } from './fixtures';
 import {
-  controlPhone,
   emitShare,
   injectFault,
   pressControl,
@@ -39,12 +38,7 @@ function openReadWithFault(fault) {
   };
 }
 
-const failUtterance = controlPhone(phone =>
-  phone.speechEngine.emitEvent({
-    type: 'error',
-    utteranceId: phone.speechEngine.getActiveRequest().utteranceId,
-  }),
-);
+const failUtterance = app => app.endUtterance('error');
 
 export const READING_STATES = {
   'reading-bill': {

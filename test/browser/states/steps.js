@@ -33,9 +33,9 @@ export const longPressRead = kind => async app => {
 
 export const speakWords = wordCount => async app => {
   await app.page.getByTestId('spoken-word').waitFor();
+  await app.waitUntilIdle();
   for (let index = 0; index < wordCount; index += 1) {
-    await app.waitUntilIdle();
-    await app.evaluateOnPhone(phone => phone.speechEngine.speakNextWord());
+    await app.speakNextWord();
   }
 };
 

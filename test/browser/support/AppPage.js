@@ -70,6 +70,19 @@ export class AppPage {
     return phone.evaluate(callback, argument).finally(() => phone.dispose());
   }
 
+  /** Ends the current utterance, if any, with an event of type 'finish' or 'error'. */
+  endUtterance(eventType) {
+    return this.evaluateOnPhone((phone, type) => {
+      const request = phone.speechEngine.getActiveRequest();
+      if (request) {
+        phone.speechEngine.emitEvent({
+          type,
+          utteranceId: request.utteranceId,
+        });
+      }
+    }, eventType);
+  }
+
   getSpokenTexts() {
     return this.evaluateOnPhone(phone => phone.speechEngine.getSpokenTexts());
   }

@@ -28,6 +28,15 @@ export class HostPage extends AppPage {
     await this.waitUntilIdle();
   }
 
+  findLayoutFaults() {
+    return this.callHost('findLayoutFaults', this.viewport.insets);
+  }
+
+  async speakNextWord() {
+    await this.page.evaluate(() => window.phone.speechEngine.speakNextWord());
+    await this.waitUntilIdle();
+  }
+
   /** Launches the app anew and takes it to `state`, an entry of `STATES`. */
   async reachState(
     state,

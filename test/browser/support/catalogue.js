@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 
+export function loadCatalogue(lang) {
+  return JSON.parse(readFileSync(`src/i18n/locales/${lang}.json`));
+}
+
 /** The source of a regular expression for the message at `key`, with any placeholder values. */
 export function getMessagePattern(lang, key) {
-  const catalogue = JSON.parse(readFileSync(`src/i18n/locales/${lang}.json`));
   const message = key
     .split('.')
-    .reduce((node, name) => node?.[name], catalogue);
+    .reduce((node, name) => node?.[name], loadCatalogue(lang));
   if (typeof message !== 'string') {
     throw new Error(`The catalogue for lang "${lang}" has no key "${key}"`);
   }

@@ -1,0 +1,31 @@
+import { STATES } from './states';
+import { setUpHostPage } from './support/setUpHostPage';
+import { VIEWPORTS } from './support/viewports';
+
+const reachState = setUpHostPage();
+
+describe.each(Object.keys(STATES))('%s', stateName => {
+  let app;
+
+  beforeAll(async () => {
+    app = await reachState(STATES[stateName], { viewportName: 'small' });
+  });
+
+  describe.each(Object.keys(VIEWPORTS))('in the %s viewport', viewportName => {
+    beforeAll(() => app.resizeWindow(viewportName));
+
+    test('has no layout fault', async () => {
+      expect(await app.findLayoutFaults()).toEqual([]);
+    });
+
+    test('has no axe violation', async () => {
+      expect(await app.callHost('findAxeViolations')).toEqual([]);
+    });
+  });
+
+  test('logs no error other than an injected fault', () => {
+    expect(
+      app.consoleErrors.filter(text => !text.includes('Injected fault')),
+    ).toEqual([]);
+  });
+});
