@@ -1,9 +1,11 @@
+import { foldDigits } from '../analysis/foldText';
 import { usesLatinScript } from '../constants/languages';
 import { getRelativeDay } from '../utils/dates';
 
 const DAY_AND_MONTH = { day: 'numeric', month: 'long' };
 const FULL_DATE = { ...DAY_AND_MONTH, year: 'numeric' };
-const UNGROUPED_NUMBER = /\p{Nd}+([.,]\p{Nd}+)?/u;
+const FORMATTED_NUMBER = /\p{Nd}+([.,\s]\p{Nd}+)*/u;
+const ARABIC_DECIMAL_MARK = '\u066B';
 
 // Constructing an Intl format takes milliseconds on a phone.
 const formatCache = new Map();
@@ -43,27 +45,31 @@ export function createFormatter({ t, lang, region, uses24HourClock }) {
   /** Has the currency's name, ASCII digits and no grouping, since voices misread other forms. */
   function formatSpokenAmount({ total, currency }) {
     const options = {
-      numberingSystem: 'latn',
       useGrouping: false,
       ...getFractionOptions(total, {
         minimumFractionDigits: 0,
         maximumFractionDigits: 0,
       }),
     };
-    const regionalNumber = formatNumber(Number(total), options);
+    const number = foldDigits(formatNumber(Number(total), options)).replace(
+      ARABIC_DECIMAL_MARK,
+      '.',
+    );
     if (!currency) {
-      return regionalNumber;
+      return number;
     }
-    // The region decides only the decimal mark. ICU garbles currency names in some regions: in
-    // en-DE, 158 CLP becomes "CLP 15 Chilean pesos8".
-    return getFormat(Intl.NumberFormat, lang, {
+    // Only the name is taken from this format: Android puts it before the number. The format has no
+    // region, since ICU garbles some: in en-DE, 158 CLP becomes "CLP 15 Chilean pesos8".
+    const currencyName = getFormat(Intl.NumberFormat, lang, {
       ...options,
       style: 'currency',
       currency,
       currencyDisplay: 'name',
     })
       .format(Number(total))
-      .replace(UNGROUPED_NUMBER, regionalNumber);
+      .replace(FORMATTED_NUMBER, '')
+      .trim();
+    return `${number} ${currencyName}`;
   }
 
   /** "9 January", with the year unless it is the current one. */

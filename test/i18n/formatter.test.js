@@ -6,6 +6,10 @@ import { loadFormatter } from './loadFormatter';
 
 const normalizeSpaces = text => text.replace(/\s/g, ' ');
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 describe('an amount', () => {
   test.each`
     lang    | region  | total          | currency | shown              | spoken
@@ -35,6 +39,18 @@ describe('an amount', () => {
       expect(normalizeSpaces(formatSpokenAmount(amount))).toBe(spoken);
     },
   );
+
+  test('is spoken before its currency on Android, whose format starts with the name', async () => {
+    const { formatSpokenAmount } = await loadFormatter('en', { region: 'GB' });
+    jest
+      .spyOn(Intl.NumberFormat.prototype, 'format', 'get')
+      .mockReturnValueOnce(() => '1240.50')
+      .mockReturnValueOnce(() => 'British Pound1240.50');
+
+    expect(formatSpokenAmount({ total: '1240.50', currency: 'GBP' })).toBe(
+      '1240.50 British Pound',
+    );
+  });
 
   describe('in any language, region and currency', () => {
     const PARAMETERS = { seed: 20270109, numRuns: 1000 };
