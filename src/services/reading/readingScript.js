@@ -49,14 +49,12 @@ function createMissingVoiceRow(lang, createMessage) {
 
 function createKeyFactRows(
   read,
-  { createMessage, speechLang, hasVoice, today },
+  { createMessage, speechLang, hasVoice, isExpired },
 ) {
   const facts = createFactPassages(read, { createMessage, speechLang });
-  const { expiry } = read.keyFacts;
-  const expiredMessage =
-    expiry && expiry < today
-      ? createMessage(({ t }) => t('facts.expired'))
-      : null;
+  const expiredMessage = isExpired
+    ? createMessage(({ t }) => t('facts.expired'))
+    : null;
   const emptyMessage =
     facts.length === 0 ? createMessage(({ t }) => t('facts.none')) : null;
   // A label without its value would sound like the label of the next fact.
@@ -120,7 +118,7 @@ function createTextRows({ text, lang }) {
  * @param {object} options.displayFormatter For the interface language.
  * @param {object} options.speechFormatter For the language in which messages are spoken.
  * @param {(lang: string) => boolean} options.hasVoice
- * @param {string} options.today YYYY-MM-DD.
+ * @param {boolean} options.isExpired Whether the read's expiry date has passed.
  * @returns {{rows: ScriptRow[], utterances: PassageUtterance[], listUtterancesFromParagraph: Function}}
  */
 export function buildReadingScript({
@@ -129,7 +127,7 @@ export function buildReadingScript({
   displayFormatter,
   speechFormatter,
   hasVoice,
-  today,
+  isExpired,
 }) {
   const createMessage = createMessageFactory(displayFormatter, speechFormatter);
   const body = translation ?? read;
@@ -143,7 +141,7 @@ export function buildReadingScript({
           createMessage,
           speechLang: speechFormatter.lang,
           hasVoice,
-          today,
+          isExpired,
         })
       : []),
     ...(translation

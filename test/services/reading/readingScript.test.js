@@ -14,7 +14,7 @@ const CHECK_WARNING = [
 ];
 
 async function buildScript(
-  { facts, ...readFields },
+  { facts, isExpired = false, ...readFields },
   {
     uiLang = 'en',
     speechLang = uiLang,
@@ -32,7 +32,7 @@ async function buildScript(
     displayFormatter: await loadFormatter(uiLang),
     speechFormatter: await loadFormatter(speechLang),
     hasVoice: lang => voiceLangs.includes(lang),
-    today: '2027-01-31',
+    isExpired,
   });
 }
 
@@ -81,6 +81,7 @@ describe('the spoken order', () => {
     const { utterances } = await buildScript({
       lowConfidence: true,
       cutOffEdges: ['left'],
+      isExpired: true,
       facts: {
         timing: '1 tablet twice daily',
         dosesPerDay: 2,
@@ -113,6 +114,7 @@ describe('the spoken order', () => {
     const script = await buildScript({
       text: 'Page one.\n\nPage two.',
       lowConfidence: true,
+      isExpired: true,
       facts: { expiry: '2025-01-31' },
     });
 
@@ -125,19 +127,16 @@ describe('the spoken order', () => {
 });
 
 test.each([
-  [{ facts: { expiry: '2027-01-30' } }, EXPIRED_WARNING],
+  [{ facts: { expiry: '2025-01-31' }, isExpired: true }, EXPIRED_WARNING],
   [{ facts: { expiry: '2027-01-31' } }, 'Expiry date'],
   [{ facts: { total: '12.00', isAmountDue: false } }, 'Total'],
   [{ facts: {} }, 'No key facts could be read for sure.'],
   [{ isTruncated: true }, 'This text is very long.'],
-])(
-  'a read with %j starts with "%s" on 31 January 2027',
-  async (readFields, expected) => {
-    const { utterances } = await buildScript(readFields);
+])('a read with %j starts with "%s"', async (readFields, expected) => {
+  const { utterances } = await buildScript(readFields);
 
-    expect(utterances[0].text).toBe(expected);
-  },
-);
+  expect(utterances[0].text).toBe(expected);
+});
 
 test.each(ALL_LANGS)(
   'in %s, an amount and a date are each one utterance',
