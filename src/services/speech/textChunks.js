@@ -3,20 +3,19 @@ import { truncateText } from '../../utils/text';
 
 /** @typedef {{start: number, end: number}} TextRange */
 
-// In order of preference: a line break, clause punctuation, a space outside a number, any space.
-const BREAK_PATTERNS = [
-  /\s*\n\s*/g,
-  /(?<=[,;:،])\s+/g,
-  /(?<![\p{N}\s])\s+/gu,
-  /\s+/g,
-];
+// Tested against a gap with its preceding character. In order of preference: a line break, clause
+// punctuation, a space outside a number, any space.
+const BREAK_PATTERNS = [/\n/, /^[,;:،]/, /^(?!\p{N})/u, /\s/];
 
 /** Finds the whitespace at which to end a piece. It must reach the second half of `textWindow`. */
 function findBreak(textWindow) {
+  const gaps = [...textWindow.matchAll(/\S\s+/g)]
+    .filter(gap => gap.index + gap[0].length > textWindow.length / 2)
+    .reverse();
   for (const pattern of BREAK_PATTERNS) {
-    const match = [...textWindow.matchAll(pattern)].pop();
-    if (match && match.index + match[0].length > textWindow.length / 2) {
-      return match.index;
+    const gap = gaps.find(([gapText]) => pattern.test(gapText));
+    if (gap) {
+      return gap.index + 1;
     }
   }
   return truncateText(textWindow, textWindow.length - 1).length;

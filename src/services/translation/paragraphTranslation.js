@@ -20,6 +20,12 @@ function splitRows(paragraph, lang) {
   return rows.map(({ start, end }) => paragraph.slice(start, end));
 }
 
+function splitLongRow(row, lang) {
+  return row.length <= MAX_CHUNK_LENGTH
+    ? [row]
+    : splitIntoChunks(row, lang, MAX_CHUNK_LENGTH).map(chunk => chunk.text);
+}
+
 async function translateAndJoin(parts, translatePart, separator) {
   const translatedParts = [];
   for (const part of parts) {
@@ -41,21 +47,19 @@ export function translateParagraphs(
 
   async function translateChunk(chunk) {
     const translatedChunk = await translator.translate(
-      chunk.text,
+      chunk,
       sourceLang,
       targetLang,
     );
     throwIfAborted(signal);
-    completedLength += chunk.text.length;
+    completedLength += chunk.length;
     onProgress(completedLength / text.length);
     // An empty result would drop text silently.
-    return splitParagraphs(translatedChunk).join('\n') || chunk.text;
+    return splitParagraphs(translatedChunk).join('\n') || chunk;
   }
 
-  function translateRow(row) {
-    const chunks = splitIntoChunks(row, sourceLang, MAX_CHUNK_LENGTH);
-    return translateAndJoin(chunks, translateChunk, ' ');
-  }
+  const translateRow = row =>
+    translateAndJoin(splitLongRow(row, sourceLang), translateChunk, ' ');
 
   const translateParagraph = paragraph =>
     translateAndJoin(splitRows(paragraph, sourceLang), translateRow, '\n');
