@@ -48,3 +48,15 @@ describe.each(ALL_LANGS.filter(lang => lang !== 'en'))(
     });
   },
 );
+
+test.each(ALL_LANGS)("native strings in %s use the app's wording", lang => {
+  const catalogue = JSON.parse(
+    readFileSync(`src/i18n/locales/${lang}.json`, 'utf8'),
+  );
+
+  expect(readNativeStrings(lang)).toMatchObject({
+    camera_shortcut_title: catalogue.home.read,
+    share_close: catalogue.common.close,
+    share_failed: catalogue.readErrors.shareUnreadable,
+  });
+});
