@@ -45,6 +45,18 @@ test.each([
   expect(mimeTypes).toEqual(expectedTypes);
 });
 
+test('iOS declares the scene delegate that the iOS 27 SDK requires', () => {
+  const { UISceneConfigurations } = plist.readFileSync(
+    'ios/Papertell/Info.plist',
+  ).UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ],
+  });
+});
+
 test('iOS registers every bundled font', () => {
   const fontNames = readdirSync(FONT_DIRECTORY).filter(name =>
     name.endsWith('.ttf'),
