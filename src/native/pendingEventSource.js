@@ -17,6 +17,11 @@ export function createPendingEventSource(consumeEvent) {
   let lastConsumption = Promise.resolve();
 
   async function deliverPendingEvents() {
+    // iOS opens a URL before the state leaves `background`, where speech does not start. The
+    // change to `active` follows, and delivers the event.
+    if (AppState.currentState === 'background') {
+      return;
+    }
     lastConsumption = lastConsumption.then(() => consumeEvent());
     const consumedEvent = await lastConsumption;
     if (consumedEvent !== null) {

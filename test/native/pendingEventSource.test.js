@@ -26,16 +26,42 @@ function deferNextConsumption() {
   return resolveConsumption;
 }
 
+async function openAppUrl() {
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  handleUrl({ url: 'papertell://share' });
+  await flushPromises();
+}
+
 test("delivers an event when the app's URL is opened in the foreground", async () => {
   source.subscribe(listener);
   await flushPromises();
   consumeEvent.mockResolvedValueOnce('share');
 
-  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
-  handleUrl({ url: 'papertell://share' });
-  await flushPromises();
+  await openAppUrl();
 
   expect(listener.mock.calls).toEqual([['share']]);
+});
+
+describe("when the app's URL is opened in the background", () => {
+  beforeEach(async () => {
+    source.subscribe(listener);
+    await flushPromises();
+    appLifecycle.setAppState('background');
+    consumeEvent.mockResolvedValueOnce('share');
+
+    await openAppUrl();
+  });
+
+  test('holds the event back', () => {
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('delivers the event once the app is active', async () => {
+    appLifecycle.setAppState('active');
+    await flushPromises();
+
+    expect(listener.mock.calls).toEqual([['share']]);
+  });
 });
 
 test('delivers a slow event before the one that followed it', async () => {
