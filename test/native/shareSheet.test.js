@@ -1,5 +1,13 @@
 import { installNativeModules, PLATFORMS } from './fakes/installNativeModules';
 
+jest.useFakeTimers();
+
+/** Runs the timers that `sharing` waits for, and settles as it does. */
+async function finishSharing(sharing) {
+  await jest.runAllTimersAsync();
+  return sharing;
+}
+
 describe.each(PLATFORMS)('shareSheet on %s', platform => {
   let phone;
   let shareSheet;
@@ -13,17 +21,19 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
     phone.shareSheet.nativeModule.open.mock.lastCall[0];
 
   test('shares text', async () => {
-    await shareSheet.shareText('Total due 40.00');
+    await finishSharing(shareSheet.shareText('Total due 40.00'));
 
     expect(getNativeOptions().message).toBe('Total due 40.00');
   });
 
   test('shares a file as an encoded URI, with its type and caption', async () => {
-    await shareSheet.shareFiles({
-      paths: ['/cache/Water bill.jpg'],
-      mimeType: 'image/jpeg',
-      caption: 'Please check',
-    });
+    await finishSharing(
+      shareSheet.shareFiles({
+        paths: ['/cache/Water bill.jpg'],
+        mimeType: 'image/jpeg',
+        caption: 'Please check',
+      }),
+    );
 
     const uri = 'file:///cache/Water%20bill.jpg';
     expect(getNativeOptions()).toMatchObject({
@@ -34,10 +44,12 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
   });
 
   test('shares several files at once', async () => {
-    await shareSheet.shareFiles({
-      paths: ['/cache/1.jpg', '/cache/2.jpg'],
-      mimeType: 'image/jpeg',
-    });
+    await finishSharing(
+      shareSheet.shareFiles({
+        paths: ['/cache/1.jpg', '/cache/2.jpg'],
+        mimeType: 'image/jpeg',
+      }),
+    );
 
     expect(getNativeOptions().urls).toEqual([
       'file:///cache/1.jpg',
@@ -46,10 +58,12 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
   });
 
   test('sends no message for a file without a caption', async () => {
-    await shareSheet.shareFiles({
-      paths: ['/cache/bill.wav'],
-      mimeType: 'audio/wav',
-    });
+    await finishSharing(
+      shareSheet.shareFiles({
+        paths: ['/cache/bill.wav'],
+        mimeType: 'audio/wav',
+      }),
+    );
 
     expect(getNativeOptions()).not.toHaveProperty('message');
   });
@@ -60,7 +74,9 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
       message: 'CANCELED',
     });
 
-    await expect(shareSheet.shareText('Hello')).resolves.toBeUndefined();
+    await expect(
+      finishSharing(shareSheet.shareText('Hello')),
+    ).resolves.toBeUndefined();
   });
 
   test('rejects when the sheet cannot open', async () => {
@@ -72,4 +88,15 @@ describe.each(PLATFORMS)('shareSheet on %s', platform => {
       'not_available',
     );
   });
+});
+
+test('shareSheet on ios stays pending while the sheet is being dismissed', async () => {
+  installNativeModules('ios');
+  const shareSheet = require('../../src/native/shareSheet').createShareSheet();
+  const handleResolve = jest.fn();
+
+  shareSheet.shareText('Hello').then(handleResolve);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(handleResolve).not.toHaveBeenCalled();
 });
