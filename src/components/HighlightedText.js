@@ -2,13 +2,13 @@ import { StyleSheet, Text } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
 
 /** Text spans for `text` with `range` highlighted. It must be nested in a text component. */
-export const HighlightedText = ({ text, range }) => {
+export const HighlightedText = ({ text, range, wordRef }) => {
   const styles = useStyles(buildStyles);
 
   return (
     <>
       {text.slice(0, range.start)}
-      <Text testID="spoken-word" style={styles.word}>
+      <Text ref={wordRef} testID="spoken-word" style={styles.word}>
         {text.slice(range.start, range.end)}
       </Text>
       {text.slice(range.end)}

@@ -1,16 +1,11 @@
 import { useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/metrics';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { REPEAT_PRESS_INTERVAL_MS } from './Touchable';
 
 const SUPPORTED_ORIENTATIONS = [
@@ -51,7 +46,7 @@ export const ModalPanel = ({
       supportedOrientations={SUPPORTED_ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardSafeView style={styles.scrim}>
         <Pressable
           aria-hidden
           accessible={false}
@@ -73,7 +68,7 @@ export const ModalPanel = ({
             {children}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </Modal>
   );
 };

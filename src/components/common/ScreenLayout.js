@@ -1,13 +1,9 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../context/ThemeContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
+import { KeyboardSafeView } from './KeyboardSafeView';
 
 /**
  * A top bar, content that stays clear of the insets and the keyboard, and an optional footer of
@@ -31,7 +27,7 @@ export const ScreenLayout = ({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSafeView style={styles.screen}>
       {topBar}
       <View role="main" style={styles.fill}>
         <View style={[styles.fill, sideInsetStyle]}>
@@ -67,7 +63,7 @@ export const ScreenLayout = ({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 };
 

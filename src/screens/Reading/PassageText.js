@@ -20,19 +20,28 @@ export const PassageText = ({ passage, variant, color, isBody = false }) => {
   const spokenState = useObservable(playback, state =>
     passage.utterances.includes(state.utterance) ? state : null,
   );
-  const elementRef = useRef(null);
+  const textRef = useRef(null);
+  const wordRef = useRef(null);
   const linesRef = useRef([]);
   const { lineHeight } = getTextStyle(variant, passage.lang, textScale);
 
   useEffect(
     () =>
       wordFollower.registerPassage(passage, {
-        elementRef,
+        textRef,
+        wordRef,
         linesRef,
         lineHeight,
+        textLength: passage.text.length,
       }),
     [lineHeight, passage, wordFollower],
   );
+
+  useEffect(() => {
+    if (spokenState) {
+      wordFollower.followWord();
+    }
+  }, [spokenState, wordFollower]);
 
   const handleTextLayout = ({ nativeEvent }) => {
     linesRef.current = nativeEvent.lines;
@@ -50,6 +59,7 @@ export const PassageText = ({ passage, variant, color, isBody = false }) => {
       >
         {isSpoken ? (
           <HighlightedText
+            wordRef={wordRef}
             text={sentence}
             range={getHighlightRange(spokenState)}
           />
@@ -62,7 +72,7 @@ export const PassageText = ({ passage, variant, color, isBody = false }) => {
 
   return (
     <ThemedText
-      ref={elementRef}
+      ref={textRef}
       variant={variant}
       lang={passage.lang}
       scale={textScale}

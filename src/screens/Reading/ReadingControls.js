@@ -27,7 +27,7 @@ import {
   TARGET_SIZE,
 } from '../../theme/metrics';
 
-const SIDE_PANEL_WIDTH = 320;
+const SIDE_PANEL_WIDTH = 312;
 const MIN_SLIDER_WIDTH = 110;
 // From this system font scale the controls may need to scroll, so Play and Pause move to the top.
 const LARGE_FONT_SCALE = 1.3;

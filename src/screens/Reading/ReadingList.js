@@ -1,14 +1,6 @@
-import {
-  memo,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { memo, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { TEXT_SCALE_RANGE } from '../../constants/limits';
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
@@ -19,7 +11,6 @@ import { KeyFactsCard } from './KeyFactsCard';
 import { NoticeRow, TranslationRow } from './NoticeRows';
 import { PaperFooterRow, PaperHeaderRow, PaperTextRow } from './PaperRows';
 import { ReadingContext } from './ReadingContext';
-import { createWordFollower } from './wordFollower';
 
 const ROW_COMPONENTS = {
   facts: KeyFactsCard,
@@ -47,12 +38,13 @@ const ScriptRow = memo(({ row }) => {
 const renderRow = ({ item: row }) => <ScriptRow row={row} />;
 
 /** The rows of the script in a virtualised list that follows the spoken word and zooms by pinch. */
-export const ReadingList = ({ session, script, playback, actions }) => {
-  const listRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
-  const [wordFollower] = useState(() =>
-    createWordFollower({ listRef, playback, isMotionReduced }),
-  );
+export const ReadingList = ({
+  session,
+  script,
+  playback,
+  wordFollower,
+  actions,
+}) => {
   const textScale = useSetting('textScale');
   const updateSettings = useUpdateSettings();
   const pinchStartScaleRef = useRef(textScale);
@@ -64,6 +56,7 @@ export const ReadingList = ({ session, script, playback, actions }) => {
     const playFromUtterance = utterance => {
       const index = script.utterances.indexOf(utterance);
       if (index !== -1 && !wordFollower.isGestureRecent()) {
+        wordFollower.stopYielding();
         playback.play(script.utterances.slice(index));
       }
     };
@@ -96,7 +89,7 @@ export const ReadingList = ({ session, script, playback, actions }) => {
         <View style={styles.fill}>
           <GestureDetector gesture={scrollGesture} touchAction="pan-y">
             <FlatList
-              ref={listRef}
+              ref={wordFollower.listRef}
               testID="reading-list"
               data={script.rows}
               renderItem={renderRow}

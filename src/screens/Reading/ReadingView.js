@@ -37,12 +37,13 @@ export const ReadingView = ({ session }) => {
   const { translation, hasUsableTranslation, setIsTranslationShown } =
     useTranslationToggle(read);
   const { script, isReadyToSpeak } = useReadingScript(read, translation);
-  const { pause, playback, replay, togglePlayback } = useReadingPlayback({
-    session,
-    script,
-    translation,
-    isReadyToSpeak,
-  });
+  const { pause, playback, replay, togglePlayback, wordFollower } =
+    useReadingPlayback({
+      session,
+      script,
+      translation,
+      isReadyToSpeak,
+    });
   const hasSpeechFailed = useObservable(
     playback,
     state => state.status === 'failed',
@@ -107,12 +108,6 @@ export const ReadingView = ({ session }) => {
               style={styles.banner}
             />
           )}
-          <ReadingList
-            session={session}
-            script={script}
-            playback={playback}
-            actions={actions}
-          />
           {hasSpeechFailed && (
             <StatusMessage
               icon={VolumeX}
@@ -120,6 +115,13 @@ export const ReadingView = ({ session }) => {
               style={styles.banner}
             />
           )}
+          <ReadingList
+            session={session}
+            script={script}
+            playback={playback}
+            wordFollower={wordFollower}
+            actions={actions}
+          />
         </View>
         <ReadingControls
           playback={playback}

@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useToast } from '../../hooks/useToast';
 import { splitParagraphs } from '../../utils/text';
+import { createWordFollower } from './wordFollower';
 
 // Lets the screen reader name the focused control before the reading starts.
 const SCREEN_READER_DELAY_MS = 2000;
@@ -34,6 +36,10 @@ export function useReadingPlayback({
   const { t, formatLanguage } = useLocale();
   const { showError } = useToast();
   const playback = usePlayback();
+  const isMotionReduced = useReducedMotion();
+  const [wordFollower] = useState(() =>
+    createWordFollower({ playback, isMotionReduced }),
+  );
   const previousContentRef = useRef(null);
   const startTimerRef = useRef(undefined);
 
@@ -82,6 +88,7 @@ export function useReadingPlayback({
 
   function replay() {
     if (script.utterances.length > 0) {
+      wordFollower.stopYielding();
       playback.play(script.utterances);
     } else {
       const { lang } = translation ?? session.getState().read;
@@ -97,9 +104,10 @@ export function useReadingPlayback({
     } else if (status === 'idle') {
       replay();
     } else {
+      wordFollower.stopYielding();
       playback.resume();
     }
   }
 
-  return { pause, playback, replay, togglePlayback };
+  return { pause, playback, replay, togglePlayback, wordFollower };
 }

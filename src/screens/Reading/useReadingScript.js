@@ -81,7 +81,6 @@ export function useReadingScript(read, translation) {
         speechFormatter,
         hasVoice: voiceLang => !langsWithoutVoice.includes(voiceLang),
         isExpired,
-        today: getLocalIsoDate(new Date()),
       }),
     [
       cutOffEdges,

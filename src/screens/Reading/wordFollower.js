@@ -1,4 +1,6 @@
+import { createRef } from 'react';
 import { getHighlightRange } from '../../services/reading/passages';
+import { measureSpokenLine } from './measureSpokenLine';
 
 const USER_SCROLL_YIELD_MS = 4000;
 // Scroll events within this time of a requested scroll are its animation, not the user.
@@ -9,36 +11,10 @@ const PRESS_GUARD_MS = 300;
 const LOWEST_LINE_POSITION = 0.85;
 const TARGET_LINE_POSITION = 0.2;
 
-/**
- * The vertical extent of the line that holds `charIndex`. Nested text has no layout of its own, so
- * this uses the lines from `onTextLayout`, or a proportional estimate while there are none.
- */
-export function findLineBounds({
-  lines,
-  charIndex,
-  textLength,
-  textHeight,
-  lineHeight,
-}) {
-  let lineEnd = 0;
-  for (const line of lines) {
-    lineEnd += line.text.length;
-    if (charIndex < lineEnd) {
-      return { top: line.y, height: line.height };
-    }
-  }
-  const lineIndex = Math.floor(
-    ((charIndex / textLength) * textHeight) / lineHeight,
-  );
-  return {
-    top: lineIndex * lineHeight,
-    height: Math.min(2 * lineHeight, textHeight - lineIndex * lineHeight),
-  };
-}
-
 /** Scrolls the list to keep the spoken word in view, and yields while the user scrolls. */
-export function createWordFollower({ listRef, playback, isMotionReduced }) {
-  /** Mounted passages, each with `{elementRef, linesRef, lineHeight}`. */
+export function createWordFollower({ playback, isMotionReduced }) {
+  const listRef = createRef();
+  /** @type {Map<Passage, PassageView>} */
   const passageViews = new Map();
   const viewport = { offset: 0, height: 0 };
   let rows = [];
@@ -67,51 +43,56 @@ export function createWordFollower({ listRef, playback, isMotionReduced }) {
     }
   }
 
-  function revealSpokenWord() {
-    const state = playback.getState();
-    const holdsUtterance = passage =>
-      passage.utterances.includes(state.utterance);
+  function findSpokenPassage() {
+    const { utterance } = playback.getState();
+    const holdsUtterance = passage => passage.utterances.includes(utterance);
     const rowIndex = rows.findIndex(row => row.passages.some(holdsUtterance));
+    return {
+      rowIndex,
+      view: passageViews.get(rows[rowIndex]?.passages.find(holdsUtterance)),
+    };
+  }
+
+  function revealSpokenWord() {
+    const { rowIndex, view } = findSpokenPassage();
     if (rowIndex === -1 || !listRef.current) {
       return;
     }
-    const passage = rows[rowIndex].passages.find(holdsUtterance);
-    const view = passageViews.get(passage);
     if (!view) {
-      // The row is not mounted. Scrolling near it mounts it, and the next word finds its line.
+      // Scrolling near the row mounts it, and it then calls `followWord` itself.
       lastRequestedScrollAtMs = Date.now();
       listRef.current.scrollToIndex({ index: rowIndex, animated: false });
       return;
     }
+    const state = playback.getState();
+    const charIndex = state.utterance.start + getHighlightRange(state).start;
     const contentElement = listRef.current
       .getNativeScrollRef()
       .getInnerViewRef();
-    view.elementRef.current?.measureLayout(
-      contentElement,
-      (left, textTop, width, textHeight) => {
-        const line = findLineBounds({
-          lines: view.linesRef.current,
-          charIndex: state.utterance.start + getHighlightRange(state).start,
-          textLength: passage.text.length,
-          textHeight,
-          lineHeight: view.lineHeight,
-        });
-        revealLine(textTop + line.top, line.height);
-      },
-    );
+    measureSpokenLine({ view, charIndex, contentElement }, revealLine);
   }
 
-  /** Follows the playback through `newRows`. Returns a function that stops following. */
+  /** A mounted passage calls this after it has rendered a new word. */
+  function followWord() {
+    const isYielding = Date.now() - lastUserScrollAtMs < USER_SCROLL_YIELD_MS;
+    if (playback.getState().status === 'playing' && !isYielding) {
+      revealSpokenWord();
+    }
+  }
+
+  /** Follows the playback into those of `newRows` that are not mounted. Returns an unsubscriber. */
   function followRows(newRows) {
     rows = newRows;
-    return playback.subscribe(({ status }) => {
-      if (
-        status === 'playing' &&
-        Date.now() - lastUserScrollAtMs >= USER_SCROLL_YIELD_MS
-      ) {
-        revealSpokenWord();
+    stopYielding();
+    return playback.subscribe(() => {
+      if (!findSpokenPassage().view) {
+        followWord();
       }
     });
+  }
+
+  function stopYielding() {
+    lastUserScrollAtMs = -Infinity;
   }
 
   function registerPassage(passage, view) {
@@ -155,8 +136,10 @@ export function createWordFollower({ listRef, playback, isMotionReduced }) {
 
   return {
     followRows,
+    followWord,
     isGestureRecent: () => Date.now() - lastGestureAtMs < PRESS_GUARD_MS,
     listHandlers,
+    listRef,
     recordGesture,
     /** Keeps the spoken word in view through the layout that follows a change of text size. */
     recordZoom() {
@@ -164,5 +147,6 @@ export function createWordFollower({ listRef, playback, isMotionReduced }) {
       lastRequestedScrollAtMs = Date.now();
     },
     registerPassage,
+    stopYielding,
   };
 }

@@ -31,11 +31,12 @@ const STEPS = [
 /** Each choice, and the step itself, is stored at once, so Setup resumes after the app closes. */
 const SetupScreen = () => {
   const { t } = useLocale();
-  const stepIndex = useSetting('setupStepIndex');
+  const storedStepIndex = useSetting('setupStepIndex');
   const updateSettings = useUpdateSettings();
   const contactForm = useContactForm();
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
 
+  const stepIndex = storedStepIndex in STEPS ? storedStepIndex : 0;
   const { name, Content, isRequired } = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
 

@@ -114,10 +114,17 @@ export function createListLayout(platform) {
   }
 
   // React Native's Jest preset defines both methods as mocks that do nothing.
-  Text.prototype.measureLayout.mockImplementation(function (_, onSuccess) {
+  Text.prototype.measureLayout.mockImplementation(function (
+    _,
+    onSuccess,
+    onFail,
+  ) {
     const box = boxesByInstance.get(this);
     if (box) {
       onSuccess(0, box.top, TEXT_WIDTH, box.height);
+    } else {
+      // Nested text has no layout on a phone.
+      onFail?.();
     }
   });
   ScrollView.prototype.scrollTo.mockImplementation(({ y }) =>
