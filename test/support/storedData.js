@@ -1,3 +1,4 @@
+import { createRead } from '../services/storage/historyFixtures';
 import { listStoredReads } from './renderApp';
 
 const MINUTE_MS = 60 * 1000;
@@ -17,25 +18,11 @@ function loadRecord(phone, name) {
 export async function seedReads(phone, reads) {
   await phone.adapters.fileSystem.createDirectory('/documents/images');
   reads.forEach((fields, index) => {
-    const id = `read${index + 1}`;
-    const read = {
-      id,
+    const read = createRead(index + 1, {
       createdAt: new Date(Date.now() - (index + 1) * MINUTE_MS).toISOString(),
-      source: 'camera',
-      imagePath: `images/${id}_photo.jpg`,
-      extraImagePaths: [],
-      lang: 'en',
-      kind: 'other',
-      keyFacts: null,
-      translatedText: null,
-      translatedLang: null,
-      starred: false,
-      lowConfidence: false,
-      cutOffEdges: [],
-      isTruncated: false,
       ...fields,
-    };
-    saveRecord(phone, `read:${id}`, read);
+    });
+    saveRecord(phone, `read:${read.id}`, read);
     if (read.imagePath) {
       phone.fileSystem.writeFile(`/documents/${read.imagePath}`, {
         content: `Photo of ${read.text}`,

@@ -72,7 +72,7 @@ describe('when storage cannot be read at launch', () => {
     expect(phone.speechEngine.getSpokenTexts()).toEqual([LETTER]);
     expect(phone.keyValueStore.entries).toEqual(storedEntries);
     expect(phone.fileSystem.listPaths('/documents')).toEqual([
-      '/documents/images/read1_photo.jpg',
+      '/documents/images/read-1_first.jpg',
     ]);
   });
 
