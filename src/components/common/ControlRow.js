@@ -4,12 +4,16 @@ import { ROW_STYLE, RowLabel } from './RowLabel';
 /** A row with controls at its end, which move under the label where both do not fit. */
 export const ControlRow = ({ children, ...labelProps }) => (
   <View style={styles.row}>
-    <RowLabel {...labelProps} />
+    <View style={styles.label}>
+      <RowLabel {...labelProps} />
+    </View>
     {children}
   </View>
 );
 
 const styles = StyleSheet.create({
+  // With `flexShrink` too, Yoga would squeeze the label instead of wrapping the controls.
+  label: { flexGrow: 1, maxWidth: '100%' },
   row: {
     ...ROW_STYLE,
     flexWrap: 'wrap',

@@ -64,7 +64,7 @@ const buildStyles = theme =>
       ...getCardStyle(theme),
       flexDirection: 'row',
       alignItems: 'center',
-      gap: SPACING.md,
+      gap: SPACING.xs,
       minHeight: TARGET_SIZE.button + SPACING.xs,
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.sm,

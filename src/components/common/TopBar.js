@@ -51,6 +51,7 @@ export const TopBar = ({
             <ThemedText
               ref={shouldFocusTitle ? titleRef : undefined}
               role="heading"
+              aria-level={1}
               variant={isCompact ? 'button' : 'title'}
               lang={titleLang}
               style={styles.title}
@@ -83,7 +84,7 @@ const buildStyles = ({ colors, borderWidth }) =>
     titleGroup: {
       flexDirection: 'row',
       flexGrow: 1,
-      flexShrink: 1,
+      maxWidth: '100%',
       alignItems: 'center',
       gap: SPACING.xs,
       minHeight: TARGET_SIZE.button,

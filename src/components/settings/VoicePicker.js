@@ -4,7 +4,7 @@ import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useVoiceOptions } from '../../hooks/useVoiceOptions';
 import { useVoiceSample } from '../../hooks/useVoiceSample';
 import { Volume2 } from '../../theme/icons';
-import { SPACING, TARGET_SIZE } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { IconButton } from '../common/IconButton';
 import { RadioCard } from '../common/RadioCard';
 import { MissingVoiceNotice } from './MissingVoiceNotice';
@@ -42,7 +42,6 @@ export const VoicePicker = () => {
               icon={Volume2}
               label={t('voice.hearVoice', { name: fullName })}
               onPress={() => sample.playSample(id)}
-              style={styles.sampleButton}
             />
           </View>
         ))}
@@ -55,5 +54,4 @@ const styles = StyleSheet.create({
   list: { gap: SPACING.md },
   option: { flexDirection: 'row', gap: SPACING.sm },
   radio: { flex: 1 },
-  sampleButton: { width: TARGET_SIZE.button },
 });

@@ -14,17 +14,17 @@ export const HistoryFilter = ({ isStarredOnly, onChange }) => {
   const { t } = useLocale();
 
   return (
-    <Card role="tablist" style={styles.tabs}>
+    <Card role="radiogroup" style={styles.group}>
       {FILTERS.map(filter => (
         <Button
           key={filter.titleKey}
-          role="tab"
-          aria-selected={filter.isStarredOnly === isStarredOnly}
+          role="radio"
+          aria-checked={filter.isStarredOnly === isStarredOnly}
           variant={filter.isStarredOnly === isStarredOnly ? 'primary' : 'plain'}
           icon={filter.icon}
           title={t(filter.titleKey)}
           onPress={() => onChange(filter.isStarredOnly)}
-          style={styles.tab}
+          style={styles.option}
         />
       ))}
     </Card>
@@ -32,12 +32,12 @@ export const HistoryFilter = ({ isStarredOnly, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  tabs: {
+  group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 0,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  tab: { flexGrow: 1, minWidth: '42%', minHeight: TARGET_SIZE.minimum },
+  option: { flexGrow: 1, minWidth: '42%', minHeight: TARGET_SIZE.minimum },
 });

@@ -75,7 +75,12 @@ const buildStyles = ({ colors, borderWidth }) =>
     title: { flex: 1 },
     expiredNotice: { marginTop: SPACING.sm },
     // Each fact has a divider above it; the first line's is shifted out of view.
-    facts: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+    facts: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: SPACING.xl,
+      overflow: 'hidden',
+    },
     dividedFact: {
       marginTop: -borderWidth,
       borderTopColor: colors.divider,
@@ -83,7 +88,7 @@ const buildStyles = ({ colors, borderWidth }) =>
     },
     fact: {
       flexGrow: 1,
-      minWidth: '50%',
+
       maxWidth: '100%',
       paddingVertical: SPACING.sm,
     },

@@ -99,7 +99,7 @@ describe('10. History with starred and unstarred reads', () => {
     ]);
     await renderApp(phone);
     await pressButtons('Past reads');
-    await pressControl('Starred', 'tab');
+    await pressControl('Starred', 'radio');
     return phone;
   }
 

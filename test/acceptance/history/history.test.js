@@ -120,7 +120,7 @@ describe('an empty state', () => {
 
   test('without stars leads back to all reads', async () => {
     await openHistory();
-    await pressControl('Starred', 'tab');
+    await pressControl('Starred', 'radio');
     expect(queryHeading('No starred reads yet')).toBeOnTheScreen();
 
     await pressButtons('Show all reads');

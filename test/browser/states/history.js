@@ -2,7 +2,10 @@ import { PAST_READS, hangCall, rejectCall } from './fixtures';
 import { fillField, longPressRead, pressControl } from './steps';
 
 const OPEN_HISTORY = [pressControl('home.history')];
-const OPEN_STARRED = [...OPEN_HISTORY, pressControl('history.starred', 'tab')];
+const OPEN_STARRED = [
+  ...OPEN_HISTORY,
+  pressControl('history.starred', 'radio'),
+];
 const OPEN_FIND = [...OPEN_HISTORY, pressControl('history.find')];
 const OPEN_DELETE_DIALOG = [...OPEN_HISTORY, longPressRead('bill')];
 const DELETE_READ = [...OPEN_DELETE_DIALOG, pressControl('common.delete')];
