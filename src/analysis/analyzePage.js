@@ -19,6 +19,8 @@ import { layoutPage } from './layout/layoutPage';
  * @property {string} text In reading order.
  * @property {'bill' | 'medicine' | 'other'} kind
  * @property {?import('./facts/keyFacts').KeyFacts} keyFacts Null for the kind "other".
+ * @property {?{bill: KeyFacts, medicine: KeyFacts}} pendingFacts For the kind "other" only: the facts
+ *   that apply if a further page shows the kind. They are never shown.
  * @property {boolean} lowConfidence
  * @property {('left' | 'right' | 'top' | 'bottom')[]} cutOffEdges
  */
@@ -37,13 +39,26 @@ export function preparePage(input) {
   };
 }
 
+/** Returns the `kind`, `keyFacts` and `pendingFacts` of a `PageAnalysis`. */
+export function selectFacts(kind, getFacts) {
+  if (kind !== 'other') {
+    return { kind, keyFacts: getFacts(kind), pendingFacts: null };
+  }
+  const pendingFacts = {
+    bill: getFacts('bill'),
+    medicine: getFacts('medicine'),
+  };
+  return { kind, keyFacts: null, pendingFacts };
+}
+
 /**
  * @param {PageInput} input
  * @returns {PageAnalysis}
  */
 export function analyzePage(input) {
   const { page, text, lowConfidence, cutOffEdges } = preparePage(input);
-  const kind = classifyPage(page);
-  const keyFacts = extractKeyFacts(page, kind);
-  return { text, kind, keyFacts, lowConfidence, cutOffEdges };
+  const facts = selectFacts(classifyPage(page), kind =>
+    extractKeyFacts(page, kind),
+  );
+  return { text, ...facts, lowConfidence, cutOffEdges };
 }

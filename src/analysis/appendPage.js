@@ -1,4 +1,4 @@
-import { preparePage } from './analyzePage';
+import { preparePage, selectFacts } from './analyzePage';
 import { classifyPage } from './facts/classifyPage';
 import {
   createKeyFacts,
@@ -25,7 +25,8 @@ function omitFacts(keyFacts, fields) {
 
 function combineFacts(read, earlierPage, newPage, kind) {
   const newFacts = extractKeyFacts(newPage, kind);
-  if (read.keyFacts === null) {
+  const earlierFacts = read.keyFacts ?? read.pendingFacts?.[kind];
+  if (!earlierFacts) {
     // Stored text no longer shows which lines were blurred or cut off, so it can only contradict.
     const merged = mergeKeyFacts(extractKeyFacts(earlierPage, kind), newFacts);
     return omitFacts(
@@ -36,16 +37,17 @@ function combineFacts(read, earlierPage, newPage, kind) {
   // The new page can show that an earlier date was read with day and month swapped.
   const misreadDates = FACT_FIELDS.filter(
     field =>
-      read.keyFacts[`${field}AsPrinted`] &&
+      earlierFacts[`${field}AsPrinted`] &&
       earlierPage.dateOrder !== newPage.dateOrder,
   );
-  return mergeKeyFacts(omitFacts(read.keyFacts, misreadDates), newFacts);
+  return mergeKeyFacts(omitFacts(earlierFacts, misreadDates), newFacts);
 }
 
 /**
  * Analyses a further page of a paper. The first kind found holds for all pages.
  *
- * @param {{text: string, kind: string, keyFacts: ?object, lowConfidence: boolean}} read
+ * @param {import('./analyzePage').PageAnalysis} read The earlier pages. Without `pendingFacts`, pages
+ *   of the kind "other" supply no facts.
  * @param {import('./analyzePage').PageInput} pageInput
  * @returns {import('./analyzePage').PageAnalysis} For all pages; `cutOffEdges` is the new page's.
  */
@@ -56,13 +58,12 @@ export function appendPage(read, pageInput) {
   const allPages = parseText(text);
   const kind = read.kind === 'other' ? classifyPage(allPages) : read.kind;
   const newPage = { ...prepared.page, dateOrder: allPages.dateOrder };
+  const earlierPage = parseText(read.text);
   return {
     text,
-    kind,
-    keyFacts:
-      kind === 'other'
-        ? null
-        : combineFacts(read, parseText(read.text), newPage, kind),
+    ...selectFacts(kind, factKind =>
+      combineFacts(read, earlierPage, newPage, factKind),
+    ),
     lowConfidence: read.lowConfidence || prepared.lowConfidence,
     cutOffEdges: prepared.cutOffEdges,
   };

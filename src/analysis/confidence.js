@@ -1,6 +1,6 @@
 import { MIN_RECOGNITION_CONFIDENCE } from '../constants/limits';
+import { sumBy } from './collections';
 import { MIN_SHARPNESS } from './frameQuality';
-import { sumBy } from './layout/collections';
 import {
   countWords,
   DEVANAGARI,

@@ -1,3 +1,4 @@
+import { getLast } from './collections';
 import { foldText } from './foldText';
 import { getSentenceRules } from './lexicons/index';
 
@@ -19,10 +20,6 @@ const TRAILING_VALUE = /[\d€$%]$/;
 // A line is taken as wrapped if the next word would have passed this share of the longest line.
 const MIN_WRAPPED_WIDTH_RATIO = 0.75;
 const MAX_LABEL_WORD_COUNT = 3;
-
-function getLast(items) {
-  return items[items.length - 1];
-}
 
 function stripEnclosers(text) {
   let start = 0;

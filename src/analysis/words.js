@@ -1,3 +1,5 @@
+import { getLast } from './collections';
+
 // Letters, marks, digits, currency signs, percent and degree signs, and the zero-width joiners.
 const WORD_CHARACTERS = /[\p{L}\p{M}\p{N}\p{Sc}%°\p{Join_Control}]+/gu;
 const DIGIT = /\p{Nd}/u;
@@ -22,7 +24,7 @@ function isConnector(text, index) {
 export function splitWords(text) {
   const words = [];
   for (const match of text.matchAll(WORD_CHARACTERS)) {
-    const previous = words[words.length - 1];
+    const previous = getLast(words);
     const end = match.index + match[0].length;
     if (previous?.end === match.index - 1 && isConnector(text, previous.end)) {
       previous.end = end;

@@ -5,7 +5,7 @@ import {
   groupRuns,
   partitionBy,
   sumBy,
-} from './collections';
+} from '../collections';
 import { getBounds, getHeight, getHorizontalGap } from './geometry';
 import { joinCells } from './joinText';
 import {

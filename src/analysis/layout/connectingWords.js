@@ -1,4 +1,4 @@
-import { getLast } from './collections';
+import { getLast } from '../collections';
 
 /** Words that cannot end a phrase. A line that ends with one continues on the next. */
 const WORDS_BY_LANG = {

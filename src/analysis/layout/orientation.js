@@ -1,4 +1,4 @@
-import { partitionBy, sortBy, sumBy } from './collections';
+import { partitionBy, sortBy, sumBy } from '../collections';
 
 /**
  * A line's outline in photo coordinates.

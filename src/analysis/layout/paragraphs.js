@@ -1,4 +1,4 @@
-import { getLast, groupBy, sortBy } from './collections';
+import { getLast, groupBy, sortBy } from '../collections';
 import { joinCells, joinWrappedLines } from './joinText';
 import { splitBands } from './sections';
 import { continuesSentence, isWrapped } from './wrapping';

@@ -1,4 +1,4 @@
-import { getLast } from './collections';
+import { getLast } from '../collections';
 import { getCenterX } from './geometry';
 import { findBodySpans, findSpans, splitSections } from './sections';
 import { shouldReadByRow } from './tables';

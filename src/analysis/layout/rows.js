@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from './collections';
+import { sortBy, sumBy } from '../collections';
 import {
   getCenterX,
   getCenterY,

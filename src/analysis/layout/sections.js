@@ -1,4 +1,4 @@
-import { getLast, sortBy } from './collections';
+import { getLast, sortBy } from '../collections';
 import { getBounds, getWidth } from './geometry';
 
 /**
@@ -104,9 +104,11 @@ function shareColumns(upper, lower) {
   return gap <= maxGap && countProseSpans(spans) >= proseColumnCount;
 }
 
+/** Reuses `upper.blocks`, because a copy for each row of a table would take quadratic time. */
 function mergeSections(upper, lower) {
+  upper.blocks.push(...lower.blocks);
   return {
-    blocks: upper.blocks.concat(lower.blocks),
+    blocks: upper.blocks,
     spans: mergeSpans([...upper.spans, ...lower.spans]),
     top: upper.top,
     bottom: lower.bottom,

@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../collections';
 import {
   getBounds,
   getCenterX,

@@ -1,4 +1,4 @@
-import { getShare, sortBy, sumBy } from './collections';
+import { getShare, sortBy, sumBy } from '../collections';
 import { splitBands } from './sections';
 import {
   countWords,
@@ -64,7 +64,7 @@ function isAddress({ segments }) {
   return codeCount > 0 && codeCount <= MAX_ADDRESS_CODE_COUNT;
 }
 
-function holdsAddress(blocks) {
+function containsAddress(blocks) {
   return getCharacterShare(blocks, isAddress) >= MIN_ADDRESS_SHARE;
 }
 
@@ -159,7 +159,7 @@ export function shouldReadByRow(leftBlocks, rightBlocks) {
   if (
     columns.every(isRunningText) ||
     columns.every(hasLabelsAboveValues) ||
-    columns.some(holdsAddress)
+    columns.some(containsAddress)
   ) {
     return false;
   }

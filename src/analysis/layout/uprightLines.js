@@ -1,4 +1,4 @@
-import { partitionBy } from './collections';
+import { partitionBy } from '../collections';
 import { findCutOffEdges } from './cutOffEdges';
 import { getBounds, translateY } from './geometry';
 import { getOutline, getUprightBox, groupByOrientation } from './orientation';

@@ -21,11 +21,15 @@ export const de = {
       Montag, Dienstag, Mittwoch, Donnerstag, Freitag, Samstag, Sonnabend, Sonntag, montags,
       dienstags, mittwochs, donnerstags, freitags, samstags, sonntags`,
     shortWeekday: `Mo, Di, Mi, Do, Fr, Sa, So`,
+    dateFiller: `ten, ter`,
   },
   money: {
-    currency: `Franken, SFr = CHF`,
+    currency: `
+      Franken, SFr, Schweizer Franken = CHF; Pfund = pound; Pfund Sterling, britische Pfund = GBP`,
+    subunit: `Rappen`,
+    numberLink: `und`,
     creditMark: `Guthaben, Haben`,
-    multiplier: `Tsd, Mio, Millionen`,
+    multiplier: `Tsd, Mio, Millionen, Mrd, Milliarden`,
     unit: `Stück, Stk, Artikel, Liter, Minuten, Punkte, Uhr`,
   },
   bill: {
@@ -40,10 +44,11 @@ export const de = {
     total: `Summe, gesamt, insgesamt, Gesamtpreis, Gesamtkosten`,
     balance: `Saldo, Rest, offen`,
     amountWord: `Betrag, brutto`,
+    subtotal: `Zwischensumme`,
     notTotal: `
-      Zwischensumme, Übertrag, netto, Nettobetrag, ohne, exkl, zzgl, Mindestbetrag, Verbrauch,
-      Menge, Anzahl, Zuschläge, Positionen, Abschlag, Rate, monatlich, monatlicher, Zinsen,
-      Trinkgeld`,
+      Übertrag, netto, Nettobetrag, ohne, exkl, zzgl, Mindestbetrag, Verbrauch, Menge, Anzahl,
+      Zuschläge, Positionen, Abschlag, Rate, monatlicher, Zinsen, Trinkgeld`,
+    rate: `monatlich, pro Monat, im Monat, pro Jahr`,
     otherPeriod: `
       Vorjahr, Vormonat, alter, letzte, letzten, letzter, bisheriger, nächste, nächsten, nächster,
       Rückstand`,
@@ -53,7 +58,9 @@ export const de = {
       bezahlt, gezahlt, bereits, abzüglich, abzgl, Zahlungen, Anzahlung, Anzahlungen, Abschläge,
       Vorauszahlungen, Rabatt, Nachlass, Gutschein`,
     rounding: `Rundung, Rundungsdifferenz`,
-    tender: `bar, gegeben, Rückgeld, zurück, Wechselgeld, Bargeld`,
+    tender: `bar, gegeben, Bargeld`,
+    card: `Karte, Kartenzahlung, EC-Karte, Girocard, Kreditkarte`,
+    change: `Rückgeld, zurück, Wechselgeld`,
     late: `nach dem, nach Fälligkeit, nach Ablauf, Verzug, verspäteter, Säumniszuschlag`,
     early: `Skonto, mit Skonto`,
     credit: `
@@ -72,14 +79,14 @@ export const de = {
     debitVerb: `abgebucht, buchen, Abbuchung, eingezogen, ziehen, Einzug, Lastschrift`,
     deadline: `bis, bis zum, spätestens, spätestens am, spätestens zum`,
     onDate: `am, zum, ab dem`,
-    otherDate: `Lieferung, Ablesung, Abschlag, nicht, berücksichtigt`,
+    otherDate: `Lieferung, Ablesung, Abschlag, nicht, berücksichtigt, Angebot, gültig`,
     customerNumber: `
       Kundennummer, Kunden-Nr, Kd-Nr, Kundenkonto, Kunden-ID, Vertragskonto, Vertragskontonummer,
       Debitorennummer`,
     customer: `Kunde`,
     serviceNumber: `
       Mitgliedsnummer, Beitragsnummer, Versicherungsnummer, Buchungskonto, Kassenzeichen,
-      Mieternummer`,
+      Mieternummer, Versicherungsschein-Nr`,
     numberWord: `Nummer`,
     bankDetail: `Bankverbindung, BLZ, Sparkasse`,
     filler: `
@@ -90,11 +97,13 @@ export const de = {
       Tablette, Tabletten, Tabl, Tbl, Filmtablette, Filmtabletten, Retardtablette, Retardtabletten,
       Brausetablette, Brausetabletten, Kautabletten, Kapsel, Kapseln, Kps, Hartkapsel, Hartkapseln,
       Weichkapseln, Dragee, Dragees, Saft, Sirup, Tropfen, Augentropfen, Salbe, Creme, Zäpfchen,
-      Pflaster, Injektionslösung, Dosieraerosol`,
+      Pflaster, Injektionslösung, Dosieraerosol, Kautablette, Lutschtablette, Lutschtabletten,
+      Schmelztablette, Retardkapsel, Retardkapseln, Weichkapsel, Ampulle, Ampullen, Fertigspritze`,
     strengthUnit: `I.E., Milligramm, Mikrogramm`,
-    doseWord: `Dosis, Dosierung, Tagesdosis, Einnahme, Gebrauchsanweisung`,
+    doseWord: `Dosis, Dosierung, Tagesdosis, Einnahme, Gebrauchsanweisung, Dosen, Einzeldosen`,
     expiry: `
-      verwendbar bis, verw. bis, haltbar bis, Verfall, Verfalldatum, Verfallsdatum, Ablaufdatum, MHD`,
+      verwendbar bis, verw. bis, haltbar bis, Verfall, Verfalldatum, Verfallsdatum, Ablaufdatum,
+      MHD, verwendbar bis Ende, haltbar bis Ende`,
     notExpiry: `Rezept, Karte`,
     packLabel: `Ch.-B., Charge, hergestellt, Herstelldatum, Herstellungsdatum, PZN`,
     nutrition: `Nährwerte, Nährwertangaben, Brennwert, Kohlenhydrate, Fettsäuren`,
@@ -106,7 +115,8 @@ export const de = {
     number: `
       halbe, eine halbe = 0.5; ein, eine, einen = 1; zwei = 2; drei = 3; vier = 4; fünf = 5;
       sechs = 6; sieben = 7; acht = 8; neun = 9; zehn = 10; elf = 11; zwölf = 12; vierzehn = 14;
-      fünfzehn = 15; zwanzig = 20; dreißig = 30`,
+      fünfzehn = 15; zwanzig = 20; dreißig = 30; viertel, eine viertel = 0.25;
+      anderthalb, eineinhalb = 1.5`,
     times: `mal`,
     perDay: `täglich, taeglich, tägl, tgl, am Tag, pro Tag`,
     everyDay: `jeden Tag, täglich je`,
@@ -114,13 +124,15 @@ export const de = {
     minute: `Minuten`,
     hour: `Stunde, Stunden, Std`,
     hourly: `stündlich`,
-    day: `Tag, Tage, Tagen`,
+    day: `Tag, Tage, Tagen, Nächte`,
     week: `Woche, Wochen`,
     month: `Monat, Monate, Monaten`,
+    year: `Jahr, Jahre`,
     timeOfDay: `
-      morgens, Morgen, früh, Frühstück = morning; mittags, Mittag, Mittagessen = noon;
-      nachmittags = afternoon; abends, Abend, Abendessen = evening;
-      nachts, Nacht, vor dem Schlafengehen, vor dem Schlafen, vor dem Zubettgehen = night`,
+      morgens, früh, Frühstück, am Morgen, jeden Morgen, nach dem Aufstehen = morning;
+      mittags, Mittag, Mittagessen = noon; nachmittags = afternoon;
+      abends, Abend, Abendessen = evening; nachts, Nacht, vor dem Schlafengehen, vor dem Schlafen,
+      vor dem Zubettgehen = night`,
     at: `um`,
     clock: `Uhr`,
     meal: `
@@ -136,38 +148,48 @@ export const de = {
     then: `dann, danach, anschließend, reduzieren, steigern, erhöhen, ausschleichen`,
     asNeeded: `Bedarf, b. Bed., Bedarfsfall, bedarfsweise, nötig, erforderlich`,
     irregular: `
-      wöchentlich, woechentlich, wöchentl, pro Woche, in der Woche, die Woche, monatlich, pro Monat,
-      im Monat, jeden zweiten, zweitägig, im Wechsel, einmalig, Einmaldosis`,
+      wöchentlich, woechentlich, wöchentl, pro Woche, in der Woche, die Woche, jeden zweiten,
+      zweitägig, im Wechsel, einmalig, Einmaldosis, werktags, wochentags, Wochenende, jeden dritten,
+      abwechselnd; zweiwöchentlich, vierzehntägig = 14; monatlich, pro Monat, im Monat = 30;
+      vierteljährlich = 90; jährlich, pro Jahr, im Jahr = 365`,
     cycle: `Zyklus, Pause, Einnahmepause, wiederholen`,
     maximum: `
-      maximal, maximale, höchstens, bis zu, mehr als, Höchstdosis, Tageshöchstdosis, überschreiten`,
-    minimum: `mindestens, mind`,
+      maximal, maximale, höchstens, bis zu, mehr als, Höchstdosis, Tageshöchstdosis, überschreiten,
+      öfter, häufiger`,
+    minimum: `mindestens, mind, frühestens`,
     condition: `bei, wenn, falls, sofern, sobald, im Falle`,
     qualifier: `
-      außer, während, innerhalb, Abstand, heute, zusätzlich, ggf, verteilt, bisher, bisherige`,
+      außer, während, innerhalb, Abstand, heute, zusätzlich, ggf, verteilt, bisher, bisherige,
+      morgen, tagsüber, weniger`,
     dateBound: `bis, bis zum, ab, ab dem, vom`,
     negation: `nicht, nie, niemals, kein, keine, keinesfalls, vermeiden`,
     stop: `absetzen, abgesetzt, beenden, pausieren, pausiert`,
     optional: `kann, können`,
     verb: `
       einnehmen, einzunehmen, eingenommen, nehmen, geben, anwenden, auftragen, inhalieren,
-      einträufeln, spritzen, lutschen, auflösen`,
+      einträufeln, spritzen, lutschen, auflösen, einreiben, einführen, injizieren`,
     aside: `
       Arzt, Ärztin, Apotheker, aufsuchen, lagern, aufbewahren, haltbar, Anbruch, nach Anbruch,
-      nach dem Öffnen, enthält, Alkohol, Schwangerschaft, geöffnet, Abgabe, Packung`,
+      nach dem Öffnen, enthält, Alkohol, Schwangerschaft, geöffnet, Abgabe, Packung,
+      nach Zubereitung`,
     and: `und, u., sowie`,
     or: `oder, bzw, od.`,
     rangeWord: `bis`,
     article: `der, dem, den, die, einer, einem, jeder`,
     preposition: `am, an, in, im, ins, auf, gegen`,
+    divided: `in, verteilt auf, aufgeteilt in, aufgeteilt auf`,
     doseUnit: `
-      Stück, Stueck, Hub, Hübe, Sprühstoß, Sprühstöße, Messlöffel, Teelöffel, Esslöffel, Beutel`,
+      Stück, Stueck, Hub, Hübe, Sprühstoß, Sprühstöße, Messlöffel, Teelöffel, Esslöffel, Beutel,
+      Stk, Messbecher, Sprühstösse`,
+    occasion: `Anwendungen`,
+    drops: `Tropfen`,
     measureUnit: `Einheiten`,
     neutral: `
       je, jeweils, Sie, bitte, Hinweis, Erwachsene, Wasser, Glas, Flüssigkeit, ausreichend,
       reichlich, etwas, unzerkaut, schlucken, dünn, Auge, Augen, jedes, beide, Schmerzen, Fieber,
       vor Gebrauch, vor Licht, nach Anweisung, nicht zerkauen, nicht teilen, dann absetzen, viel,
       ganz, Haut, betroffene, Stelle, Stellen, linke, rechte, Ohr, Nasenloch, regelmäßig,
-      zur gleichen Zeit, vorzugsweise`,
+      zur gleichen Zeit, vorzugsweise, subkutan, unter die Haut, unter die Zunge, dauerhaft,
+      Dauertherapie, Schluck, ein Glas, Hautstellen, betroffenen, kauen, trinken`,
   },
 };

@@ -25,19 +25,26 @@ export const en = {
       Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, Mondays, Tuesdays, Wednesdays,
       Thursdays, Fridays, Saturdays, Sundays`,
     shortWeekday: `Mon, Tue, Tues, Wed, Thu, Thur, Thurs, Fri, Sat, Sun, MWF`,
-    dateFiller: `st, nd, rd, th, of`,
+    dateFiller: `st, nd, rd, th, of, the`,
   },
   money: {
     currency: `
       $ = dollarSign; dollar, dollars = dollar; peso, pesos = peso; ¥ = yenSign;
-      Rs, rupee, rupees = rupee; €, EUR, euro, euros = EUR; £, GBP = GBP; ₹, INR = INR;
-      USD, US$, US dollars = USD; CAD, C$, CA$ = CAD; AUD, A$, AU$ = AUD; NZD, NZ$ = NZD;
-      SGD, S$ = SGD; HKD, HK$ = HKD; MXN, MX$ = MXN; BRL, R$ = BRL; IDR, Rp = IDR; MYR, RM = MYR;
-      CHF = CHF; ARS = ARS; COP = COP; CLP = CLP; JPY = JPY; CNY = CNY; ZAR = ZAR; NGN = NGN;
-      KES, KSh = KES; PHP = PHP; PKR = PKR; NPR = NPR; LKR = LKR; BDT = BDT; AED = AED; SEK = SEK;
-      NOK = NOK; DKK = DKK; PLN = PLN; CZK = CZK`,
-    creditMark: `CR, in credit`,
-    multiplier: `thousand, million, billion, lakh, lakhs, crore`,
+      Rs, rupee, rupees = rupee; €, EUR, euro, euros = EUR; £, GBP, pound sterling, pounds sterling,
+      British pound, British pounds = GBP; ₹, INR, Indian rupees = INR; USD, US$, US dollars,
+      US dollar, United States dollar, United States dollars, American dollars = USD; CAD, C$, CA$,
+      Canadian dollar, Canadian dollars, CDN$, CAN$ = CAD;
+      AUD, A$, AU$, Australian dollar, Australian dollars = AUD;
+      NZD, NZ$, New Zealand dollars = NZD; SGD, S$, Singapore dollars = SGD;
+      HKD, HK$, Hong Kong dollars = HKD; MXN, MX$, Mexican peso, Mexican pesos, Mex$ = MXN;
+      BRL, R$ = BRL; IDR, Rp = IDR; MYR, RM = MYR; CHF = CHF; ARS = ARS; COP = COP; CLP = CLP;
+      JPY = JPY; CNY = CNY; ZAR = ZAR; NGN = NGN; KES, KSh = KES; PHP = PHP; PKR = PKR; NPR = NPR;
+      LKR = LKR; BDT = BDT; AED = AED; SEK = SEK; NOK = NOK; DKK = DKK; PLN = PLN; CZK = CZK;
+      pound, pounds = pound`,
+    subunit: `cent, cents, pence, paise, paisa`,
+    numberLink: `and, to`,
+    creditMark: `CR, in credit, credit`,
+    multiplier: `thousand, million, billion, lakh, lakhs, crore, k, m, mn, bn, lac, lacs, crores`,
     unit: `
       %, kWh, kW, kVA, therms, CCF, units, gallons, litres, liters, kg, GB, MB, minutes, mins, item,
       items, pcs, points, miles, am, pm`,
@@ -56,26 +63,32 @@ export const en = {
       statement balance, rounded total, total rounded`,
     total: `
       total, totals, tot, ttl, tl, bill amount, invoice amount, invoice value, net amount, net amt,
-      nett, gross amount, amount billed`,
+      nett, gross amount, amount billed, your bill is, net total, your bill of`,
     balance: `balance, bal`,
     amountWord: `amount, amt, charges, sum`,
+    subtotal: `subtotal, sub ttl`,
     notTotal: `
-      subtotal, sub ttl, excl, excluding, exclusive, ex, qty, quantity, number of, usage,
-      consumption, used, weight, hours, saving, savings, saved, limit, available, instalment,
-      installment, enclosed, estimated, estimate, interest, fee, fees, tip, taxable, insured,
-      assured, credits, debits, year to date, YTD, per month`,
+      excl, excluding, exclusive, ex, qty, quantity, number of, usage, consumption, used, weight,
+      hours, saving, savings, saved, limit, available, instalment, installment, enclosed, estimated,
+      estimate, interest, fee, fees, tip, taxable, insured, assured, credits, debits, year to date,
+      YTD, credit`,
+    rate: `per month, a month, per week, per year, a year, per annum, per unit`,
     otherPeriod: `
       previous, prev, prior, last, next, past due, overdue, arrears, brought forward, forward, b/f,
       opening, original`,
     tax: `tax, taxes, VAT, GST, CGST, SGST, IGST, HST, PST, SST, service charge`,
     including: `
       including, includes, included, inclusive, incl, inc, with, after tax, after VAT, after GST,
-      after discount, after rounding, after adj, after adjustment, after subsidy, after insurance`,
+      after discount, after rounding, after adj, after adjustment, after subsidy, after insurance,
+      GST inc, GST incl, GST included, GST inclusive, VAT inc, VAT incl, VAT included,
+      VAT inclusive, tax incl, tax included, tax inclusive`,
     deduction: `
       paid, payments, received, less, deposit, advance, discount, disc, rebate, coupon, voucher,
       subsidy, insurance payment`,
     rounding: `rounding, round off, rounded off, round, rnd, adj, adjustment`,
-    tender: `cash, tendered, tender, change, collected`,
+    tender: `cash, tendered, tender, collected`,
+    card: `card, credit card, debit card, Visa, Mastercard, Amex, debit`,
+    change: `change, change due, changed`,
     late: `after, late, penalty, surcharge, LPSC, LPS, DPC`,
     early: `early, prompt, discount, discounted, rebate`,
     credit: `
@@ -92,7 +105,8 @@ export const en = {
     dueDate: `
       due, payable, due date, date due, due dt, pay by, please pay by, pay by date, pay before,
       last date, last date of payment, last date for payment, last day to pay, payment deadline,
-      direct debit date, autopay date, draft date`,
+      direct debit date, autopay date, draft date, past due after, delinquent after,
+      required payment date`,
     paymentTerms: `
       payment terms, due in, due within, payable within, due on receipt, due upon receipt`,
     payVerb: `pay, please pay, payment, be paid, be received, reach us, settle, remit`,
@@ -103,11 +117,11 @@ export const en = {
     onDate: `on, on or after, on or around, on or about, on or just after, scheduled for`,
     otherDate: `
       as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection, was,
-      service is due, delivery, not, paid, received`,
+      service is due, delivery, not, paid, received, offer, win, prize, valid`,
     customerNumber: `
       CA no, CA number, K no, BP no, customer account, consumer account, contract account,
       your account number, your account no, billing account`,
-    customer: `customer, cust, consumer, client, subscriber`,
+    customer: `customer, cust, consumer, client, subscriber, guarantor`,
     account: `account, acct, acc, a/c`,
     serviceNumber: `
       service number, service no, connection number, connection no, policy number, policy no,
@@ -126,9 +140,10 @@ export const en = {
       tablet, tablets, tab, tabs, caplet, caplets, capsule, capsules, cap, caps, softgel, softgels,
       pill, pills, syrup, suspension, oral solution, elixir, linctus, drop, drops, ointment, cream,
       gel, lotion, inhaler, puff, puffs, spray, sprays, injection, suppository, suppositories,
-      pessary, sachet, sachets, lozenge, lozenges, patch, patches`,
+      pessary, sachet, sachets, lozenge, lozenges, patch, patches, pessaries, vial, vials, ampoule,
+      ampoules, nebule, nebules, pastille, pastilles, mouthwash, granules`,
     strengthUnit: `mg, mcg, µg, μg, ug, IU, milligram, milligrams, microgram, micrograms`,
-    doseWord: `dose, doses, dosage, directions, sig`,
+    doseWord: `dose, doses, dosage, directions, sig, divided doses`,
     expiry: `
       EXP, expiry, expires, expiration, expiry date, expiration date, EXP date, EXP dt, use by,
       use before, best before, discard after, discard by, do not use after, beyond use date`,
@@ -146,9 +161,10 @@ export const en = {
     of: `of`,
     purpose: `for, to, to reduce, to increase`,
     number: `
-      half, half a = 0.5; one = 1; one and a half = 1.5; two = 2; three = 3; four = 4; five = 5;
-      six = 6; seven = 7; eight = 8; nine = 9; ten = 10; eleven = 11; twelve = 12; fourteen = 14;
-      fifteen = 15; twenty = 20; twenty-one = 21; twenty-four = 24; twenty-eight = 28; thirty = 30`,
+      half, half a, a half, one half, half of a = 0.5; one = 1; one and a half = 1.5; two = 2;
+      three = 3; four = 4; five = 5; six = 6; seven = 7; eight = 8; nine = 9; ten = 10; eleven = 11;
+      twelve = 12; fourteen = 14; fifteen = 15; twenty = 20; twenty-one = 21; twenty-four = 24;
+      twenty-eight = 28; thirty = 30; quarter, a quarter, quarter of a, a quarter of a = 0.25`,
     count: `once = 1; twice = 2; thrice = 3`,
     frequency: `od, qd = 1; bd, bid = 2; tds, tid = 3; qds, qid = 4`,
     times: `time, times, x`,
@@ -159,16 +175,18 @@ export const en = {
     hour: `hour, hours, hr, hrs, h`,
     hourly: `hourly, hrly`,
     offset: `an hour, half an hour`,
-    day: `day, days`,
+    day: `day, days, nights`,
     week: `week, weeks, wk, wks`,
     month: `month, months`,
+    year: `year, years`,
     course: `for a week = 7; for a fortnight = 14`,
     timeOfDay: `
-      morning, mornings, mane, qam, on waking, breakfast = morning;
-      noon, midday, lunch, lunchtime = noon; afternoon = afternoon;
-      evening, evenings, qpm, teatime, dinner, supper, evening meal = evening; night, nightly,
-      night-time, nocte, bedtime, before bed, before bedtime, before sleep, before sleeping,
-      before going to bed, hs, qhs = night`,
+      morning, mornings, mane, qam, on waking, breakfast, in the am, every am, on rising,
+      upon waking, breakfast time = morning; noon, midday, lunch, lunchtime = noon;
+      afternoon = afternoon; evening, evenings, qpm, teatime, dinner, supper, evening meal,
+      dinnertime, suppertime = evening; night, nightly, night-time, nocte, bedtime, before bed,
+      before bedtime, before sleep, before sleeping, before going to bed, hs, qhs, at bed,
+      on retiring = night`,
     at: `at`,
     clock: `am, pm, o'clock`,
     meal: `
@@ -178,29 +196,38 @@ export const en = {
     after: `after, just after, following`,
     with: `with, during`,
     without: `without`,
-    food: `regardless of meals, regardless of food = either`,
+    food: `regardless of meals, regardless of food = either; at mealtimes, at meals = with`,
     emptyStomach: `empty stomach, when your stomach is empty`,
-    for: `for, for a further, for another, duration, course, course of`,
+    for: `
+      for, for a further, for another, duration, course, course of, for the next, for a total of,
+      for a period of, for a duration of`,
     first: `first`,
     then: `
       then, thereafter, followed by, after that, afterwards, reduce, reducing, decrease, increase,
       increasing, taper`,
-    asNeeded: `needed, required, necessary, prn, sos, on demand, occasionally`,
+    asNeeded: `
+      needed, required, necessary, prn, sos, on demand, occasionally, as req, when req, if need be,
+      as desired, as tolerated`,
     irregular: `
-      weekly, a week, per week, biweekly, fortnightly, a fortnight, monthly, a month, per month,
-      yearly, a year, alternate, alternating, every other, qod, weekdays, weekends, single dose,
-      stat`,
+      weekly, a week, per week, alternate, alternating, every other, qod, weekdays, weekends,
+      single dose, stat, weekday, weekend, alt, eod, one-off, once only, one dose only;
+      biweekly, fortnightly, a fortnight = 14; monthly, a month, per month = 30; quarterly = 90;
+      yearly, annually, a year, per year = 365`,
     cycle: `
       cycle, repeat after, repeat in, repeat every, days off, week off, day break, tablet-free,
-      of each month, of every month`,
+      of each month, of every month, and repeat, then repeat, in every`,
     maximum: `
-      maximum, max, up to, more than, no more than, not more than, exceed, exceeding, at most`,
+      maximum, max, up to, more than, no more than, not more than, exceed, exceeding, at most,
+      less than, fewer than, limit of, limit to, limited to, as often as, as many as, most,
+      more often`,
     minimum: `at least, minimum, a minimum of`,
     condition: `
       if, when, whenever, unless, in case, in the event, at onset, at the onset, at the first sign`,
     qualifier: `
       as, except, apart, while, during, within, prior, per, today, tonight, tomorrow, extra,
-      additional, another, again, plus, skip, omit, previous, previously, old, was, instead, now`,
+      additional, another, again, plus, skip, omit, previous, previously, old, was, instead, now,
+      up, limit, daytime, awake, waking hours, this morning, this afternoon, this evening,
+      next morning, initially, loading, divided, split`,
     dateBound: `until, till, from, starting`,
     negation: `not, don't, never, avoid, no food`,
     stop: `
@@ -208,33 +235,47 @@ export const en = {
     optional: `may, can`,
     verb: `
       take, taken, taking, give, given, use, apply, applied, inhale, instil, instill, insert,
-      inject, chew, dissolve, put`,
+      inject, chew, dissolve, put, gargle, administer, administered, inhaled, instilled, inserted,
+      injected, dissolved, swish`,
     aside: `
       doctor, physician, pharmacist, consult, advice, told, call, seek, store, keep, refrigerate,
       fridge, discard, opening, after opening, once opened, valid, supply, refill, refills,
       contains, drive, driving, alcohol, drowsiness, dizziness, sleepy, overdose, pregnant,
-      allergic, dispensed, open, tel, review`,
+      allergic, dispensed, open, tel, review, prescriber, leaflet, additional information,
+      after reconstitution, after mixing`,
     and: `and, &`,
     or: `or`,
     rangeWord: `to`,
     article: `a, an, the, your, each, every, main, next`,
-    preposition: `on, at, in, into, of, to, by, via`,
+    preposition: `on, at, in, into, of, to, by, via, onto`,
+    divided: `in, divided into, divided in, split into`,
     doseUnit: `
       spoon, spoons, spoonful, spoonfuls, spoonsful, teaspoon, teaspoons, teaspoonful, tsp,
-      tablespoon, application, inhalation, inhalations`,
-    measureUnit: `ml, mls, g, unit, units`,
+      tablespoon, application, inhalation, inhalations, teaspoonfuls, tablespoons, tablespoonful,
+      tbsp, applications, applicatorful, scoop, scoops, packet, packets, pump, pumps, actuation,
+      actuations, capful, drop OD, drops OD`,
+    occasion: `applications, instillations`,
+    drops: `drops`,
+    measureUnit: `
+      ml, mls, g, unit, units, gram, grams, millilitre, millilitres, milliliter, milliliters`,
     neutral: `
       this, is, it, be, should, must, only, same, same time, medicine, medication, adults, mouth,
-      oral, orally, po, water, milk, glass, full, plenty, swallow, swallowed, whole, eye, eyes, ear,
-      ears, nostril, each eye, each ear, each nostril, both, left, right, affected, area, areas,
-      skin, thinly, pain, fever, infection, blood pressure, high, cholesterol, diabetes,
-      as directed, as prescribed, as advised, until finished, until gone, until all taken,
+      oral, orally, po, water, milk, glass, full, plenty, swallowed, whole, eye, eyes, ear, ears,
+      nostril, each eye, each ear, each nostril, both, left, right, affected, area, areas, skin,
+      thinly, pain, fever, infection, blood pressure, high, cholesterol, diabetes, as directed,
+      as prescribed, as advised, until finished, until gone, until all taken,
       until the course is finished, complete the course, finish the course, then stop, and stop,
       shake well, before use, after use, after each use, do not crush, do not chew,
-      do not crush or chew, do not chew or crush, do not exceed the stated dose, throughout the day,
+      do not crush or chew, do not chew or crush, do not exceed the stated dose,
       not to be taken by mouth, prescription required, topically, topical, transdermal, rectally,
       vaginally, subcutaneously, subcutaneous, sublingual, sublingually, nasal, nasally, route,
       under the tongue, spacer, sparingly, liberally, gently, thin layer, scalp, face, regularly,
-      constipation, nausea, cough, allergy, heart, sleep, please, adult, for a month, do`,
+      constipation, nausea, cough, allergy, heart, sleep, please, adult, for a month, do,
+      evenly throughout the day, for a year, as instructed, unless otherwise directed, long term,
+      indefinitely, ongoing, continuously, slowly, preferably, chewable, dispersible, soluble,
+      effervescent, coated, film-coated, IV, IM, SC, subcut, intravenously, intramuscularly,
+      nostrils, nose, eyelid, hands, feet, legs, knee, chest, abdomen, thigh, upper arm, rash,
+      wound, juice, little, small, amount, pea-sized, finish all, swallow, place, rub, rinse, drink,
+      mix, mixed, chewed, sucked, suck, used, massage, under the skin`,
   },
 };

@@ -21,12 +21,17 @@ export const es = {
       octubre, oct = 10; noviembre, nov = 11; diciembre, dic = 12`,
     weekday: `lunes, martes, miércoles, jueves, viernes, sábado, sábados, domingo, domingos`,
     shortWeekday: `lun, mié, jue, vie, sáb, dom`,
-    dateFiller: `de, del, ro`,
+    dateFiller: `de, del, ro, ero`,
   },
   money: {
     currency: `
-      dólar, dólares = dollar; U$S = USD; M.N. = MXN; soles, PEN = PEN; UYU = UYU;
-      quetzales, GTQ = GTQ; bolivianos = BOB; guaraníes, PYG = PYG; CRC = CRC; RD$ = DOP`,
+      dólar, dólares = dollar; U$S, dólar estadounidense, dólares estadounidenses,
+      dólares americanos = USD; M.N., peso mexicano, pesos mexicanos = MXN; soles, PEN = PEN;
+      UYU = UYU; quetzales, GTQ = GTQ; bolivianos = BOB; guaraníes, PYG = PYG; CRC = CRC; RD$ = DOP;
+      dólares canadienses = CAD; pesos argentinos = ARS; pesos chilenos = CLP;
+      pesos colombianos = COP; libra esterlina, libras esterlinas = GBP`,
+    subunit: `céntimo, céntimos, centavo, centavos`,
+    numberLink: `con, y`,
     creditMark: `a favor, a su favor, a tu favor`,
     multiplier: `mil, millón, millones`,
     unit: `unidades, uds, artículos, litros, minutos, puntos`,
@@ -46,6 +51,7 @@ export const es = {
     notTotal: `
       base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro, límite de crédito,
       disponible, intereses, propina, cuota, estimado`,
+    rate: `al mes, por mes, al año`,
     otherPeriod: `anterior, anteriores, próximo, próxima, vencido, vencida, atrasado, último pago`,
     tax: `IVA, IGIC, IGV, ITBIS, impuesto, impuestos`,
     including: `incluido, incluye, con, IVA incluido, IVA incl, impuestos incluidos`,
@@ -53,7 +59,9 @@ export const es = {
       pagado, pagos, su pago, abonado, abonos, anticipo, a cuenta, señal, descuento, descuentos,
       dto, subsidio`,
     rounding: `redondeo, ajuste`,
-    tender: `efectivo, entregado, cambio, vuelto`,
+    tender: `efectivo, entregado`,
+    card: `tarjeta`,
+    change: `cambio, vuelto`,
     late: `
       después, recargo, mora, fuera de plazo, extemporáneo, segundo vencimiento, 2do vencimiento,
       2º vencimiento, 2do vto, 2º vto`,
@@ -76,7 +84,9 @@ export const es = {
       débito automático`,
     deadline: `antes de, antes del, hasta, hasta el, a más tardar el, antes del día, hasta el día`,
     onDate: `el, el día, a partir del`,
-    otherDate: `emisión, corte, suspensión, lectura, contrato, CAE, CESP, recibido, realizado`,
+    otherDate: `
+      emisión, corte, suspensión, lectura, contrato, CAE, CESP, recibido, realizado, oferta,
+      promoción, sorteo`,
     customerNumber: `cuenta contrato, cuenta cliente, NIC, NIS`,
     customer: `cliente, abonado, suscriptor, usuario, socio`,
     account: `cuenta, cta`,
@@ -115,7 +125,7 @@ export const es = {
     number: `
       medio, media = 0.5; un, una, uno = 1; dos = 2; tres = 3; cuatro = 4; cinco = 5; seis = 6;
       siete = 7; ocho = 8; nueve = 9; diez = 10; once = 11; doce = 12; catorce = 14; quince = 15;
-      veinte = 20; veintiún = 21; veinticuatro = 24; treinta = 30`,
+      veinte = 20; veintiún = 21; veinticuatro = 24; treinta = 30; un cuarto = 0.25`,
     times: `vez, veces, tomas`,
     perDay: `al día, por día, diario, diaria, diarios, diarias, a diario, diariamente`,
     everyDay: `cada día, todos los días`,
@@ -125,6 +135,7 @@ export const es = {
     day: `día, días`,
     week: `semana, semanas`,
     month: `mes, meses`,
+    year: `año, años`,
     timeOfDay: `
       mañana, mañanas, desayuno, desayunar, al levantarse = morning;
       mediodía, almuerzo, almorzar = noon; tarde, tardes, merienda = afternoon;
@@ -146,37 +157,48 @@ export const es = {
       aumentar`,
     asNeeded: `necesario, necesita, necesidad, si precisa, a demanda, por razón necesaria`,
     irregular: `
-      semanal, semanales, semanalmente, a la semana, por semana, quincenal, mensual, al mes,
-      por mes, alternos, día por medio, día sí, tercer día, interdiario, dosis única`,
+      semanal, semanales, semanalmente, a la semana, por semana, alternos, día por medio, día sí,
+      tercer día, interdiario, dosis única, fin de semana, fines de semana; quincenal = 14;
+      mensual, al mes, por mes = 30; anual, al año = 365`,
     cycle: `ciclo, descanso, descansar, repetir`,
-    maximum: `máximo, máxima, máx, hasta, más de, exceder, exceda, superar, supere, sobrepasar`,
+    maximum: `
+      máximo, máxima, máx, hasta, más de, exceder, exceda, superar, supere, sobrepasar, como mucho,
+      a lo sumo`,
     minimum: `al menos, por lo menos, mínimo`,
     condition: `si, cuando, en caso`,
-    qualifier: `excepto, salvo, menos, mientras, durante, según, hoy, adicional, anterior`,
+    qualifier: `
+      excepto, salvo, menos, mientras, durante, según, hoy, adicional, anterior, esta mañana,
+      esta tarde, esta noche, despierto`,
     dateBound: `desde, hasta el, a partir del`,
     negation: `no, nunca, ni, evite, evitar`,
     stop: `suspender, suspenda, suspendido, deje de, dejar de, interrumpir, interrumpa`,
     optional: `puede, pueden`,
     verb: `
       tomar, tome, toma, tómese, tomarse, tomarlo, dar, administrar, aplicar, aplique, usar, use,
-      ingerir, inhalar, instilar, disolver, masticar`,
+      ingerir, inhalar, instilar, disolver, masticar, colocar, poner, inyectar`,
     aside: `
       médico, farmacéutico, consulte, consultar, acuda, conservar, consérvese, mantener, manténgase,
-      desechar, deseche, abierto, una vez abierto, contiene, conducir, embarazo, horario, caja`,
+      desechar, deseche, abierto, una vez abierto, contiene, conducir, embarazo, horario, caja,
+      una vez reconstituido, una vez reconstituida`,
     and: `y, e`,
     or: `o, u`,
     rangeWord: `a`,
     article: `el, la, los, las, de, del, cada, una`,
     preposition: `a, al, en, para`,
+    divided: `en, repartidos en, repartidas en, divididos en, divididas en`,
     doseUnit: `
       sobre, cucharada, cucharadas, cucharadita, cucharaditas, aplicación, inhalación, inhalaciones,
-      disparos`,
+      disparos, óvulo, pulverización, pulverizaciones`,
+    occasion: `aplicaciones`,
+    drops: `gotas`,
     measureUnit: `unidades`,
     neutral: `
       se, debe, es, este, medicamento, tratamiento, adultos, vía, boca, agua, vaso, ojo, ojos,
       cada ojo, oído, zona afectada, dolor, fiebre, misma hora, y suspender, hasta terminar,
       antes de usar, según indicación, sin masticar, no masticar, otro, otra, entero, entera,
       abundante, poco, capa fina, piel, ambos, derecho, izquierdo, fosa nasal, debajo de la lengua,
-      preferentemente, preferiblemente, seguidos`,
+      preferentemente, preferiblemente, seguidos, VO, recubierto, recubiertos, masticable,
+      efervescente, subcutánea, tópica, consecutivos, de forma continua, un vaso, un poco, chupar,
+      beber, tragar`,
   },
 };

@@ -23,7 +23,12 @@ export const pt = {
     dateFiller: `de`,
   },
   money: {
-    currency: `reais = BRL; dólar, dólares = dollar; Kz, AOA = AOA; meticais, MZN = MZN`,
+    currency: `
+      reais = BRL; dólar, dólares = dollar; Kz, AOA = AOA; meticais, MZN = MZN;
+      dólar americano, dólares americanos = USD; libra esterlina, libras esterlinas = GBP;
+      pesos mexicanos = MXN`,
+    subunit: `centavo, centavos, cêntimo, cêntimos`,
+    numberLink: `e, com`,
     creditMark: `a seu favor`,
     multiplier: `mil, milhão, milhões`,
     unit: `unidades, itens, artigos, litros, minutos, pontos`,
@@ -41,13 +46,16 @@ export const pt = {
     notTotal: `
       sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela, parcelas,
       parcelado, parcelamento, financiado, encargos, aproximado, gorjeta`,
+    rate: `por mês, ao mês, por ano`,
     otherPeriod: `anterior, anteriores, próximo, próxima, próximas, vencido, vencidas`,
     tax: `IVA, ICMS, ISS, IPI, IOF, PIS, COFINS, imposto, impostos, tributos`,
     including: `incluído, incluindo, inclui, com, c/ IVA, IVA incluído`,
     deduction: `
       pago, pagamentos, recebido, adiantamento, sinal, desconto, descontos, abatimento, deduções`,
     rounding: `arredondamento`,
-    tender: `dinheiro, numerário, troco`,
+    tender: `dinheiro, numerário`,
+    card: `cartão, Pix`,
+    change: `troco`,
     late: `após, depois, multa, juros, mora, atraso, com multa, com juros`,
     early: `antecipado, desconto, pontualidade`,
     credit: `a seu favor, saldo credor, a receber, a devolver, a restituir, a creditar, reembolso`,
@@ -56,13 +64,15 @@ export const pt = {
     bankStatement: `extrato bancário, extrato de conta, extrato da conta, poupança, holerite`,
     dueDate: `
       vencimento, vence, venc, vencto, vcto, data limite, limite de pagamento, pagar até, pague até,
-      pagável até, data de débito, data do débito`,
+      pagável até, data de débito, data do débito, débito a partir de`,
     paymentTerms: `condições de pagamento, prazo de pagamento`,
     payVerb: `pagar, pague, pagamento, liquidar`,
     debitVerb: `debitado, debitada, débito automático, débito direto, será cobrado`,
     deadline: `até, até o dia, até ao dia, até dia, até a`,
     onDate: `em, no dia, dia, a partir de`,
-    otherDate: `emissão, leitura, corte, contrato, processamento, não, recebido, efetuado`,
+    otherDate: `
+      emissão, leitura, corte, contrato, processamento, não, recebido, efetuado, oferta, promoção,
+      sorteio`,
     customerNumber: `conta contrato, conta cliente, seu código`,
     customer: `cliente, assinante, consumidor`,
     account: `conta`,
@@ -98,7 +108,7 @@ export const pt = {
       meio, meia = 0.5; um, uma = 1; dois, duas = 2; três = 3; quatro = 4; cinco = 5; seis = 6;
       sete = 7; oito = 8; nove = 9; dez = 10; onze = 11; doze = 12; catorze, quatorze = 14;
       quinze = 15; vinte = 20; vinte e um = 21; vinte e quatro = 24; vinte e oito = 28; trinta = 30`,
-    times: `vez, vezes, tomas`,
+    times: `vez, vezes, tomas, tomadas`,
     perDay: `ao dia, por dia, diário, diária, diários, diárias, diariamente`,
     everyDay: `todos os dias, todo dia`,
     every: `a cada, cada, todas as`,
@@ -107,6 +117,7 @@ export const pt = {
     day: `dia, dias`,
     week: `semana, semanas`,
     month: `mês, meses`,
+    year: `ano, anos`,
     timeOfDay: `
       manhã, manhãs, café da manhã, café, pequeno-almoço, desjejum, ao acordar = morning;
       meio-dia, almoço = noon; tarde, lanche = afternoon; jantar = evening;
@@ -125,37 +136,48 @@ export const pt = {
     then: `depois, em seguida, a seguir, seguido de, então, reduzir, diminuir, aumentar`,
     asNeeded: `necessário, necessidade, se precisar`,
     irregular: `
-      semanal, semanais, semanalmente, por semana, na semana, quinzenal, mensal, ao mês, por mês,
-      alternados, dia sim, dose única`,
+      semanal, semanais, semanalmente, por semana, na semana, alternados, dia sim, dose única,
+      fim de semana, fins de semana; quinzenal = 14; mensal, ao mês, por mês = 30;
+      anual, ao ano, por ano = 365`,
     cycle: `ciclo, pausa, repetir`,
     maximum: `
       máximo, máxima, máx, até, mais de, mais que, exceder, exceda, ultrapassar, ultrapasse`,
     minimum: `pelo menos, no mínimo, mínimo`,
     condition: `se, quando, caso, em caso`,
     qualifier: `
-      exceto, salvo, menos, enquanto, durante, conforme, hoje, amanhã, crise, crises, anterior`,
+      exceto, salvo, menos, enquanto, durante, conforme, hoje, amanhã, crise, crises, anterior,
+      esta manhã, esta tarde, esta noite, acordado`,
     dateBound: `desde, a partir de`,
     negation: `não, nunca, nem, evite, evitar`,
     stop: `suspender, suspenda, suspenso, pare de, parar de, interromper, interrompa`,
     optional: `pode, podem`,
     verb: `
       tomar, tome, tomado, dar, administrar, aplicar, aplique, usar, use, ingerir, inalar, pingar,
-      instilar, dissolver, mastigar`,
+      instilar, dissolver, mastigar, colocar, injetar`,
     aside: `
       médico, farmacêutico, consulte, procure, conservar, conserve, manter, mantenha, descartar,
-      aberto, após aberto, após abertura, contém, dirigir, conduzir, gravidez, horário, caixa`,
+      aberto, após aberto, após abertura, contém, dirigir, conduzir, gravidez, horário, caixa,
+      válido, após preparo, após o preparo, após reconstituição`,
     and: `e`,
     or: `ou`,
     rangeWord: `a, em`,
     article: `o, a, os, as, de, do, da, dos, das, cada, uma, principais`,
     preposition: `ao, em, no, na, nos, nas, pela, pelo, para`,
-    doseUnit: `colher, colheres, medida, aplicação, jato, jatos, inalação, inalações`,
+    divided: `em, divididos em, divididas em`,
+    doseUnit: `
+      colher, colheres, medida, aplicação, jato, jatos, inalação, inalações, óvulo, envelope,
+      borrifada, borrifadas, colher de chá, colheres de chá, colher de sopa, colheres de sopa,
+      colher de café, colheres de café`,
+    occasion: `aplicações`,
+    drops: `gotas`,
     measureUnit: `unidades`,
     neutral: `
       deve, ser, este, medicamento, tratamento, adultos, uso, contínuo, interno, via, boca, água,
       copo, olho, olhos, cada olho, cada narina, ouvido, dor, febre, mesmo horário, e suspender,
       até terminar, antes de usar, conforme orientação, sem mastigar, não mastigar, outro, outra,
       inteiro, inteira, bastante, camada fina, pele, área afetada, ambos, direito, esquerdo,
-      preferencialmente, de preferência, seguidos`,
+      preferencialmente, de preferência, seguidos, VO, revestido, revestidos, mastigável,
+      efervescente, subcutânea, tópico, consecutivos, um copo, um pouco, chupar, beber, engolir,
+      diluir`,
   },
 };

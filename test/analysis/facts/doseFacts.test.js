@@ -60,6 +60,11 @@ describe('days', () => {
     'Take 1 daily. Keep in the fridge for 7 days.',
     'Take 1 daily (28 days supply)',
     'Take 1 daily for 3 days each week',
+    'Take 1 daily for 14 days every 3 weeks',
+    'Take 1 daily for 10 days each month',
+    'Take 1 daily for 1 week out of 4',
+    'Take 1 daily for 7+ days',
+    'Take 1 daily for 7 days minimum',
     'Take 1 daily and rest indoors for 3 days',
     'Do not take for 7 days before surgery',
   ])('is omitted for %j', text => {
@@ -81,6 +86,12 @@ describe('timing', () => {
     expect(extractMedicineFacts('Take 1 tablet week-\nly').timing).toBe(
       'Take 1 tablet weekly',
     );
+  });
+
+  test('quotes every line of directions in capitals', () => {
+    expect(
+      extractMedicineFacts('TAKE 2 TABLETS BY MOUTH\nTWICE DAILY').timing,
+    ).toBe('TAKE 2 TABLETS BY MOUTH TWICE DAILY');
   });
 
   test('keeps a leading decimal point', () => {

@@ -20,6 +20,9 @@ describe('number formats', () => {
     ['₹315/-', '315.00'],
     ['31,- €', '31.00'],
     ['$2O5.4O', '205.40'],
+    ['31€40', '31.40'],
+    ['31 dollars and 40 cents', '31.40'],
+    ['31 dollars 4 cents', '31.04'],
   ])('reads %s as %s', (printed, expected) => {
     expect(getTotal(`Amount due ${printed}`)).toBe(expected);
   });
@@ -35,6 +38,9 @@ describe('number formats', () => {
     '1,24,0.50',
     '2 150.00',
     '$1.2 million',
+    '£5k',
+    '31 € 40',
+    '£40 to £50',
   ])('omits the doubtful amount %s', printed => {
     expect(getTotal(`Total 80.00\nAmount due ${printed}`)).toBeNull();
   });
@@ -62,6 +68,7 @@ describe('ranking', () => {
     'Total previous balance £900.00',
     'Subtotal £900.00',
     'Total 900 kWh',
+    'Total £900.00 per year',
     'Total VAT £900.00',
     'Total cash tendered £900.00',
     'Minimum payment due £25.00',
@@ -108,8 +115,20 @@ describe('ranking', () => {
 
   test('does not ask to pay a bill that is marked as paid', () => {
     expect(
-      extractBillFacts('Amount due £90.00\nPAID IN FULL').isAmountDue,
+      extractBillFacts('Amount due £90.00\nPaid in full by card').isAmountDue,
     ).toBe(false);
+  });
+
+  test('gives no total and no due date for a bill with a paid stamp', () => {
+    expect(
+      extractBillFacts('Total £90.00\nDue 20/05/2027\nPAID IN FULL'),
+    ).toMatchObject({ total: null, dueDate: null });
+  });
+
+  test('keeps the total beside a deadline that reads like an amount label', () => {
+    expect(getTotal('Total 61,00 €\nÀ payer avant le 20/05/2027', 'fr')).toBe(
+      '61.00',
+    );
   });
 });
 
@@ -118,6 +137,8 @@ describe('credit', () => {
     ['en', 'Amount due -£12.00'],
     ['en', 'Amount due (£12.00)'],
     ['en', 'Amount due £12.00 CR'],
+    ['en', 'Amount due £12.00 credit'],
+    ['de', 'Zu zahlen 12,00- €'],
     ['en', 'Total £80.00\nYou are £12.00 in credit'],
     ['en', 'Credit note\nTotal £12.00'],
     ['de', 'Gesamtbetrag 80,00 €\nGuthaben 12,00 €'],
@@ -182,6 +203,10 @@ describe('currency', () => {
     ['Tea £5.00\nTotal 5.00', 'US', 'GBP'],
     ['Prices in CAD\nTotal $5.00', 'US', null],
     ['Total 5.00', 'US', null],
+    ['Total 5 Canadian dollars', 'US', 'CAD'],
+    ['Total due J$5.00', 'US', null],
+    ['Total 5 pesos cubanos', 'MX', null],
+    ['Tea Rs 5\nCake €2\nTotal 5.00', 'IN', null],
   ])('reads %j in region %s as %s', (text, region, expected) => {
     expect(extractBillFacts(text, { region })).toMatchObject({
       total: '5.00',

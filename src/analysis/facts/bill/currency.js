@@ -1,3 +1,4 @@
+import { isCurrencyCode } from '../parsing/amounts';
 import { filterByTag, getUniqueValue } from '../parsing/terms';
 
 const DOLLARS = {
@@ -27,13 +28,11 @@ const CURRENCY_FAMILIES = {
   dollar: DOLLARS,
   peso: { ...PESOS, PH: 'PHP' },
   rupee: { IN: 'INR', PK: 'PKR', NP: 'NPR', LK: 'LKR', MU: 'MUR' },
+  pound: { GB: 'GBP' },
   franc: { CH: 'CHF', LI: 'CHF' },
   yenSign: { JP: 'JPY', CN: 'CNY' },
+  unknown: {},
 };
-
-function isIsoCode(currency) {
-  return !(currency in CURRENCY_FAMILIES);
-}
 
 function listCurrencies(terms) {
   return filterByTag(terms, 'amount', 'currency').flatMap(
@@ -49,18 +48,23 @@ function resolveFamily(family, page) {
   return getUniqueValue(codes.filter(code => members.includes(code)));
 }
 
-/** Returns the ISO 4217 code from the field's amount, else its label, else the page, or null. */
-export function findCurrency(field, page) {
+/** Returns the ISO 4217 code from `amount`, else from `label`, else from the page, or null. */
+export function findCurrency(amount, label, page) {
   const currencies =
-    [
-      listCurrencies([field.value]),
-      listCurrencies([...field.before, ...field.between]),
-      listCurrencies(page.terms),
-    ].find(list => list.length > 0) ?? [];
-  const codes = currencies.filter(isIsoCode);
-  return getUniqueValue(
-    codes.length > 0
-      ? codes
-      : [...new Set(currencies)].map(family => resolveFamily(family, page)),
+    [[amount], label, page.terms]
+      .map(listCurrencies)
+      .find(list => list.length > 0) ?? [];
+  const codes = currencies.filter(isCurrencyCode);
+  const families = [...new Set(currencies)].filter(
+    name => !isCurrencyCode(name),
   );
+  if (codes.length === 0) {
+    return getUniqueValue(families.map(family => resolveFamily(family, page)));
+  }
+  // A stray "$" is often a misread 5 or S, so it does not contradict a code.
+  const code = getUniqueValue(codes);
+  const allowsCode = family =>
+    ['dollarSign', 'unknown'].includes(family) ||
+    Object.values(CURRENCY_FAMILIES[family]).includes(code);
+  return families.every(allowsCode) ? code : null;
 }

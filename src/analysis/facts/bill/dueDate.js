@@ -34,13 +34,21 @@ function hasDiscountSuffix({ after }) {
   );
 }
 
+/** A keyword in lower case continues a phrase, as in "Next instalment £9.00 due on DATE". */
+function isOtherDateLabel(page, { keyword, sentence, before }) {
+  const terms = startsInLowerCase(page.source[keyword.start])
+    ? sentence
+    : before;
+  return includesTag(takeAfterLastDate(terms), ...EXCLUDING_TAGS);
+}
+
 function findLabelledDates(page) {
   return findFields(page, ['dueDate'], isDate)
     .filter(
       field =>
         field.value &&
         field.between.every(term => hasAnyTag(term, LABEL_TAGS)) &&
-        !includesTag(takeAfterLastDate(field.before), ...EXCLUDING_TAGS) &&
+        !isOtherDateLabel(page, field) &&
         !hasDiscountSuffix(field) &&
         !isDate(field.after[0]),
     )

@@ -6,6 +6,7 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
+import { hasCashPayment } from './tillReceipt';
 import {
   dropInclusions,
   EXCLUDING_TAGS,
@@ -33,7 +34,7 @@ function findAdjustedTotal(page, { field, amount }) {
     if (
       cents !== amount.cents &&
       results.includes(cents) &&
-      !includesTag(label, ...EXCLUDING_TAGS)
+      !includesTag(label, 'card', ...EXCLUDING_TAGS)
     ) {
       // Under an unknown label, the amount may be the new total or only a payment.
       const isUnknownLabel =
@@ -54,12 +55,6 @@ function findAdjustedTotal(page, { field, amount }) {
   return null;
 }
 
-function isTillReceipt(page, { rowIndex }) {
-  return page.rows
-    .slice(rowIndex)
-    .some(row => includesTag(getRowTerms(row), 'tender'));
-}
-
 /** Whether a payment or a discount under the total changes it by an amount of its own. */
 function hasLaterDeduction(page, { field, amount }) {
   return getAdjustmentRows(page, field)
@@ -73,32 +68,33 @@ function hasLaterDeduction(page, { field, amount }) {
     );
 }
 
-/** Finds a balance under `winner` that says another amount is owed. Change is not a balance. */
-function findLaterBalance(page, winner, candidates) {
-  const isChange = isTillReceipt(page, winner.field);
+/** Finds a balance under `selected` that says another amount is owed. Change is not a balance. */
+function findLaterBalance(page, selected, candidates) {
+  const isChange = hasCashPayment(page, selected.field.rowIndex);
   return candidates.find(
     ({ field, amount, isAmountDue }) =>
-      field.rowIndex > winner.field.rowIndex &&
+      field.rowIndex > selected.field.rowIndex &&
       amount?.isMoney &&
-      amount.cents !== winner.amount.cents &&
+      amount.cents !== selected.amount.cents &&
       (isAmountDue || (hasTag(field.keyword, 'balance') && !isChange)),
   );
 }
 
-/** Returns the cents that remain of the winning amount, or null if the paper leaves that open. */
-export function findRemainingCents(page, winner, candidates) {
-  const adjusted = findAdjustedTotal(page, winner);
+/** Returns the cents that remain of the selected amount, or null if the paper leaves that open. */
+export function findRemainingCents(page, selected, candidates) {
+  const adjusted = findAdjustedTotal(page, selected);
   if (adjusted) {
     return adjusted.isReliable ? adjusted.cents : null;
   }
-  if (winner.rank >= RANKS.debt) {
-    return winner.amount.cents;
+  if (selected.rank >= RANKS.debt) {
+    return selected.amount.cents;
   }
-  const balance = findLaterBalance(page, winner, candidates);
+  const balance = findLaterBalance(page, selected, candidates);
   if (!balance) {
     const isReduced =
-      hasLaterDeduction(page, winner) && !isTillReceipt(page, winner.field);
-    return isReduced ? null : winner.amount.cents;
+      hasLaterDeduction(page, selected) &&
+      !hasCashPayment(page, selected.field.rowIndex);
+    return isReduced ? null : selected.amount.cents;
   }
   const { before, between, isReliable } = balance.field;
   const isPaid =

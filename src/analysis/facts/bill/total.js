@@ -1,8 +1,10 @@
 import { formatCents, isMoney } from '../parsing/amounts';
 import { findFields, getRowTerms } from '../parsing/fields';
 import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
+import { startsInLowerCase } from '../parsing/tokens';
 import { findCurrency } from './currency';
 import { findRemainingCents } from './remainingAmount';
+import { findPaidAmount } from './tillReceipt';
 import { findTotalCandidates, RANKS } from './totalCandidates';
 
 const OTHER_LABEL_TAGS = ['dueDate', 'customerNumber', 'numberWord'];
@@ -11,16 +13,18 @@ function getCents(candidate) {
   return candidate.amount?.cents ?? null;
 }
 
-/** A label without a value competes only as an amount due, so that no lesser total replaces it. */
+/** A label without a value counts only as an amount due, so that no lesser total replaces it. */
 function selectBestRanked(candidates) {
-  const competitors = candidates.filter(
+  const eligibleCandidates = candidates.filter(
     ({ amount, rank }) => amount || rank >= RANKS.debt,
   );
-  const bestRank = competitors.reduce(
+  const bestRank = eligibleCandidates.reduce(
     (rank, candidate) => Math.max(rank, candidate.rank),
     RANKS.weak,
   );
-  return competitors.filter(({ amount, rank }) => amount && rank === bestRank);
+  return eligibleCandidates.filter(
+    ({ amount, rank }) => amount && rank === bestRank,
+  );
 }
 
 function isLegible(candidate) {
@@ -36,16 +40,19 @@ function selectLargest(candidates) {
     (cents, candidate) => Math.max(cents, getCents(candidate)),
     0,
   );
-  const rivals = candidates.filter(
+  const otherAmounts = candidates.filter(
     candidate => getCents(candidate) !== maxCents,
   );
-  const isWinner = candidate =>
+  const isSelectable = candidate =>
     getCents(candidate) === maxCents &&
     isLegible(candidate) &&
-    (rivals.length === 0 || !candidate.isQualified);
-  const winners = rivals.every(isLegible) ? candidates.filter(isWinner) : [];
+    (otherAmounts.length === 0 || !candidate.isQualified);
+  const selectable = otherAmounts.every(isLegible)
+    ? candidates.filter(isSelectable)
+    : [];
   return (
-    winners.find(({ amount }) => amount.currencies.length > 0) ?? winners[0]
+    selectable.find(({ amount }) => amount.currencies.length > 0) ??
+    selectable[0]
   );
 }
 
@@ -57,7 +64,14 @@ function hasLargerCharge(page, { cents, currencies }) {
     .map(getRowTerms)
     .filter(
       terms =>
-        !includesTag(terms, 'tender', 'deduction', 'otherPeriod', 'late'),
+        !includesTag(
+          terms,
+          'tender',
+          'change',
+          'deduction',
+          'otherPeriod',
+          'late',
+        ),
     )
     .some(terms =>
       terms.some(term => isMoney(term) && isLarger(term.tags.amount)),
@@ -76,7 +90,6 @@ function isPlausible(page, { amount, rank }) {
   if (amount.sign === 'dash' && !usesDashSeparator(page)) {
     return false;
   }
-
   return rank > RANKS.weak || !hasLargerCharge(page, amount);
 }
 
@@ -102,24 +115,60 @@ function isCredit(page, best) {
   );
 }
 
-/** @returns {import('../keyFacts').Findings} A credit withholds the due date with the total. */
+/** Matches "PAID IN FULL" on a line of its own, but not "unless paid in full". */
+function hasPaidStamp(page) {
+  return page.lines.some(
+    ({ terms, start }) =>
+      terms.length === 1 &&
+      hasTag(terms[0], 'paidNotice') &&
+      !startsInLowerCase(page.source[start]),
+  );
+}
+
+function findLabelledTotal(page, best, candidates) {
+  const selected = selectLargest(best);
+  const cents =
+    selected && isPlausible(page, selected)
+      ? findRemainingCents(page, selected, candidates)
+      : null;
+  if (cents === null) {
+    return {};
+  }
+  const { value, before, between } = selected.field;
+  return {
+    total: formatCents(cents),
+    currency: findCurrency(value, [...before, ...between], page),
+    isAmountDue: selected.isAmountDue && !includesTag(page.terms, 'paidNotice'),
+  };
+}
+
+/** A till's payment supplies a missing total. With change, it also replaces a total above it. */
+function reconcileWithPayment(page, best, findings) {
+  const paid = findPaidAmount(page);
+  const canReplace =
+    paid?.change &&
+    best.every(({ field }) => field.rowIndex <= paid.change.rowIndex);
+  if (!paid || (findings.total && !canReplace)) {
+    return findings;
+  }
+  const total = formatCents(paid.cents);
+  return total === findings.total
+    ? findings
+    : { total, currency: findCurrency(paid.value, paid.label, page) };
+}
+
+/** @returns {import('../keyFacts').Findings} If nothing is owed, the due date is withheld too. */
 export function findTotal(page) {
   const candidates = findTotalCandidates(page);
   const best = selectBestRanked(candidates);
   if (isCredit(page, best)) {
     return { total: null, dueDate: null };
   }
-  const winner = selectLargest(best);
-  const cents =
-    winner && isPlausible(page, winner)
-      ? findRemainingCents(page, winner, candidates)
-      : null;
-  if (cents === null) {
-    return {};
+  const findings = findLabelledTotal(page, best, candidates);
+  if (hasPaidStamp(page) && findings.total !== formatCents(0)) {
+    return { total: null, dueDate: null };
   }
-  return {
-    total: formatCents(cents),
-    currency: findCurrency(winner.field, page),
-    isAmountDue: winner.isAmountDue && !includesTag(page.terms, 'paidNotice'),
-  };
+  return best.every(isLegible)
+    ? reconcileWithPayment(page, best, findings)
+    : findings;
 }

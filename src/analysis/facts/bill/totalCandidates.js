@@ -1,3 +1,4 @@
+import { getLast } from '../../collections';
 import { isMoney } from '../parsing/amounts';
 import {
   findAdjoiningLabels,
@@ -31,12 +32,15 @@ export const RANKS = {
 
 export const EXCLUDING_TAGS = [
   'notTotal',
+  'subtotal',
+  'rate',
   'partialPrefix',
   'otherPeriod',
   'tax',
   'unit',
   'deduction',
   'tender',
+  'change',
   'late',
   'early',
 ];
@@ -56,7 +60,7 @@ const MAX_COLUMN_COUNT = 6;
 function isAmountValue(term, { terms }) {
   const isFinalInteger =
     hasTag(term, 'amount') &&
-    term === terms[terms.length - 1] &&
+    term === getLast(terms) &&
     !term.gap.includes('(');
   return (
     isMoney(term) ||
@@ -71,19 +75,30 @@ export function dropInclusions(terms) {
 }
 
 function isExcluded(field, label) {
-  const hasLateSuffix =
-    includesTag(field.after, 'late', 'early') && !field.after.some(isMoney);
+  // "£9.00 if paid late" and "£9.00 per month".
+  const hasExcludingSuffix =
+    hasTag(field.after[0], 'rate') ||
+    (includesTag(field.after, 'late', 'early') && !field.after.some(isMoney));
   const isLate = includesTag([...field.context, ...field.between], 'late');
   return (
-    isLate || hasLateSuffix || includesTag(label, 'credit', ...EXCLUDING_TAGS)
+    isLate ||
+    hasExcludingSuffix ||
+    includesTag(label, 'credit', ...EXCLUDING_TAGS)
   );
 }
 
 /** "Due" and "payable" label an amount only when no date follows, or with "total" or "amount". */
-function isDateLabel({ keyword, between, value }, label) {
+function isDateLabel({ keyword, before, between, value }, label) {
+  const hasDate = includesTag(between, 'date');
+  // "À payer avant le DATE" on a line of its own.
+  const isDeadline =
+    before.length === 0 &&
+    hasDate &&
+    !value &&
+    includesTag(between, 'deadline');
+  const isDueDate = hasTag(keyword, 'dueDate') && (hasDate || !isMoney(value));
   return (
-    hasTag(keyword, 'dueDate') &&
-    (!isMoney(value) || includesTag(between, 'date')) &&
+    (isDeadline || isDueDate) &&
     !includesTag(label, 'total', 'grandTotal', 'amountWord', 'balance')
   );
 }
@@ -107,7 +122,7 @@ function listColumnAmounts(field, page) {
 function selectAmount(amounts, label) {
   const [largest] = [...amounts].sort((a, b) => b.cents - a.cents);
   const isUnclear =
-    label[label.length - 1].text === 'x' ||
+    getLast(label).text === 'x' ||
     amounts.some(amount => amount.cents !== largest.cents);
   return largest && isUnclear && includesTag(label, 'amountDue')
     ? { ...largest, cents: null }
@@ -133,8 +148,7 @@ function getRank(field, label, amounts) {
 /** Detects a label that wraps in a narrow column, such as "Minimum" above "Amount Due". */
 function hasExcludingLine({ above, below }) {
   const hasPrefix =
-    hasTag(above[above.length - 1], 'partialPrefix') &&
-    !above.some(isUnknownWord);
+    hasTag(getLast(above), 'partialPrefix') && !above.some(isUnknownWord);
   const hasSuffix =
     hasTag(below[0], 'late') &&
     includesTag(below, 'dueDate') &&

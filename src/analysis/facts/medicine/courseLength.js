@@ -1,3 +1,4 @@
+import { getLast } from '../../collections';
 import {
   filterByTag,
   hasAnyTag,
@@ -6,7 +7,8 @@ import {
   isUnknownWord,
 } from '../parsing/terms';
 import { DAYS_PER_WEEK } from './doseGrammar';
-import { hasVaryingDose, SCHEDULE_TAGS } from './statements';
+import { SCHEDULE_TAGS } from './doseTags';
+import { hasVaryingDose } from './statements';
 
 const MAX_COURSE_DAYS = 366;
 const DOSING_TAGS = ['dose', 'measure', 'irregular', ...SCHEDULE_TAGS];
@@ -19,12 +21,14 @@ const COURSE_CONTEXT_TAGS = [
   'then',
   'first',
 ];
+const PARTIAL_COURSE_TAGS = ['cycle', 'day', 'week', 'qualifier', 'dateBound'];
 const RELATIVE_TAGS = [
   'before',
   'after',
   'beforeSuffix',
   'afterSuffix',
   'maximum',
+  'minimum',
   'or',
 ];
 
@@ -33,19 +37,23 @@ function getDayCount(terms, index) {
   const { course, duration } = terms[index].tags;
   const previous = terms[index - 1];
   const next = terms[index + 1];
-  if (hasAnyTag(next, RELATIVE_TAGS) && !hasTag(next, 'then')) {
+  if (
+    isUnknownWord(next) ||
+    (hasAnyTag(next, RELATIVE_TAGS) && !hasTag(next, 'then'))
+  ) {
     return null;
   }
   if (course === undefined) {
     const followsDose = !previous || hasAnyTag(previous, COURSE_CONTEXT_TAGS);
-    return followsDose &&
-      !isUnknownWord(next) &&
-      !hasAnyTag(next, ['aside', 'irregular'])
+    return followsDose && !hasAnyTag(next, ['aside', 'irregular'])
       ? duration
       : null;
   }
-  // "For 3 days each week", "leave on for 7 days" and "if fever lasts for 3 days".
-  const isPartOfWeek = course < DAYS_PER_WEEK && hasTag(next, 'irregular');
+  // "For 3 days each week".
+  const isPartOfWeek =
+    course < DAYS_PER_WEEK &&
+    [true, DAYS_PER_WEEK].includes(next?.tags.irregular);
+  // "Leave on for 7 days" and "if fever lasts for 3 days".
   const hasOtherSubject =
     isUnknownWord(previous) ||
     hasAnyTag(previous, ['maximum', 'minimum', 'preposition', 'aside']);
@@ -57,7 +65,7 @@ function splitSteps(directions) {
   const steps = [{ terms: [], dayCounts: [] }];
   for (const { terms } of directions) {
     terms.forEach((term, index) => {
-      const step = steps[steps.length - 1];
+      const step = getLast(steps);
       step.terms.push(term);
       if (hasTag(term, 'then')) {
         steps.push({ terms: [], dayCounts: [] });
@@ -75,8 +83,13 @@ export function findCourseLength(directions) {
     ({ terms }) => !includesTag(terms, 'negation'),
   );
   const terms = affirmative.flatMap(statement => statement.terms);
+  // "Each month" makes a shorter course, on this page or another, one of many.
+  const repeatsAfter = dayCount =>
+    terms.some(
+      ({ tags }) => tags.irregular > Math.max(dayCount, DAYS_PER_WEEK),
+    );
   if (!includesTag(terms, 'course', 'duration', 'then', 'cycle')) {
-    return {};
+    return repeatsAfter(0) ? { days: null } : {};
   }
   const steps = splitSteps(affirmative);
   const isTaper = steps.length > 1;
@@ -89,11 +102,12 @@ export function findCourseLength(directions) {
     (!isTaper || includesTag(step.terms, ...DOSING_TAGS));
   // "For the first 3 days", "on day 1" and "today" imply a further step.
   const isPartial =
-    includesTag(terms, 'cycle', 'day', 'week', 'qualifier', 'dateBound') ||
+    includesTag(terms, ...PARTIAL_COURSE_TAGS) ||
     (!isTaper && includesTag(terms, 'first'));
   const days = steps.reduce((sum, step) => sum + step.dayCounts[0], 0);
   const isValid =
     !isPartial &&
+    !repeatsAfter(days) &&
     steps.every(isClosed) &&
     Number.isInteger(days) &&
     days >= 1 &&

@@ -1,9 +1,17 @@
 import { RECOGNITION_LANGS } from '../../../constants/languages';
-import { filterByTag, includesTag, isUnknownWord } from '../parsing/terms';
+import { getLast } from '../../collections';
+import {
+  filterByTag,
+  hasAnyTag,
+  hasTag,
+  includesTag,
+  isUnknownWord,
+} from '../parsing/terms';
 import { findCourseLength } from './courseLength';
 import { findDosesPerDay } from './dosesPerDay';
+import { IRREGULAR_TAGS, SCHEDULE_TAGS } from './doseTags';
 import { findFood } from './food';
-import { IRREGULAR_TAGS, SCHEDULE_TAGS, splitStatements } from './statements';
+import { splitStatements } from './statements';
 
 export const WITHHELD_DOSE_FACTS = {
   dosesPerDay: null,
@@ -31,7 +39,7 @@ const CLOSING_MARKS = /^\)?[.!।:]?/;
 const PACK_LINE_TAGS = ['expiry', 'packLabel', 'date', 'strengthUnit'];
 
 function getRange({ terms }) {
-  return { start: terms[0].start, end: terms[terms.length - 1].end };
+  return { start: terms[0].start, end: getLast(terms).end };
 }
 
 /** Detects several medicines or patients: two frequencies, or a name between two schedules. */
@@ -47,8 +55,7 @@ function hasConflict(statements, directions) {
   }
   const schedules = filterByTag(terms, ...SCHEDULE_TAGS, ...IRREGULAR_TAGS);
   const isAmongSchedules = term =>
-    term.start > schedules[0].start &&
-    term.start < schedules[schedules.length - 1].start;
+    term.start > schedules[0].start && term.start < getLast(schedules).start;
   return (
     schedules.length > 1 &&
     statements.some(statement =>
@@ -59,10 +66,19 @@ function hasConflict(statements, directions) {
   );
 }
 
+/** Matches a last statement of "2 or" or "Do not", which changes what another page says. */
+function isUnfinished({ terms }) {
+  return (
+    hasTag(getLast(terms), 'or') ||
+    (hasTag(getLast(terms), 'negation') &&
+      terms.every(term => hasAnyTag(term, ['negation', 'neutral'])))
+  );
+}
+
 /** An illegible line next to the directions may be their "once a week", unless it is pack data. */
 function isLegible({ lines }, directions) {
   const { start } = getRange(directions[0]);
-  const { end } = getRange(directions[directions.length - 1]);
+  const { end } = getRange(getLast(directions));
   const isInside = line =>
     line !== undefined && line.end > start && line.start < end;
   return lines.every((line, index) => {
@@ -92,6 +108,9 @@ function quoteStatement({ printed }, statement) {
 export function findDoseFacts(page) {
   const statements = splitStatements(page);
   const directions = statements.filter(({ role }) => role !== 'other');
+  if (statements.length > 0 && isUnfinished(getLast(statements))) {
+    return WITHHELD_DOSE_FACTS;
+  }
   if (directions.length === 0) {
     return {};
   }

@@ -4,15 +4,28 @@
  * either tag and `a?` is optional; the function receives the tags of the required terms.
  */
 
-const HOURS_PER_DAY = 24;
 export const DAYS_PER_WEEK = 7;
+/** "Every 2 hours" rarely includes the night, so a higher count would be a guess. */
+export const MAX_DOSES_PER_DAY = 6;
+/** A larger number is a pack size, or a strength without its unit. */
+export const MAX_UNITS_PER_DOSE = 10;
+export const MIN_PACK_SIZE = 6;
+
+const HOURS_PER_DAY = 24;
+const DAYS_BY_UNIT = { day: 1, week: DAYS_PER_WEEK, month: 30, year: 365 };
+const CLOCK_MINUTES = [0, 15, 30, 45];
 const MAX_MULTIPLIED_DOSE = 2;
-const MIN_PACK_SIZE = 6;
 const MEAL_RELATIONS = ['before', 'after', 'with'];
 const RELATION = 'before|after|with|without';
 
 function createInterval(hourCount) {
   return { frequency: HOURS_PER_DAY / hourCount };
+}
+
+function createPeriod(count, unit) {
+  const unitName = Object.keys(DAYS_BY_UNIT).find(name => unit[name]);
+  const dayCount = count * DAYS_BY_UNIT[unitName];
+  return dayCount === 1 ? { everyDay: true } : { irregular: dayCount };
 }
 
 function createFood(relation, meal) {
@@ -29,16 +42,27 @@ const QUANTITY_RULES = [
   ['every? number hourly', ({ number }) => createInterval(number)],
   ['every range hour', () => ({ irregular: true })],
   ['every? range hourly', () => ({ irregular: true })],
-  ['every number|range day|week|month', () => ({ irregular: true })],
-  ['every week|month', () => ({ irregular: true })],
+  [
+    'every number|range day|week|month|year',
+    (_, { number, range }, unit) => createPeriod(number ?? range, unit),
+  ],
+  ['every week|month|year', (_, unit) => createPeriod(1, unit)],
   ['every timeOfDay', (_, time) => time],
   ['at? number|clockTime clock', () => ({ clockTime: true })],
+  // "à 8h30".
+  [
+    'at number hour digits',
+    (_, __, ___, { number }) =>
+      CLOCK_MINUTES.includes(number) ? { clockTime: true } : null,
+  ],
   ['at number|clockTime hour', () => ({ clockTime: true })],
   ['minimum? number|range hour|minute', () => ({ offset: true })],
   [
     'number times',
     ({ number }, { timesDose }) => ({ count: number, timesDose }),
   ],
+  // "2 applications a day" cannot be one dose, unlike "2 tablets a day".
+  ['number occasion perDay', ({ number }) => ({ frequency: number })],
   ['range times', () => ({ irregular: true })],
   // "2 दिन में" is "in two days", although "दिन में" alone is "per day".
   [
@@ -48,6 +72,19 @@ const QUANTITY_RULES = [
   ],
   ['number week', ({ number }) => ({ duration: number * DAYS_PER_WEEK })],
   ['number|range day|week|month', () => ({ duration: null })],
+  ['for number|range year', () => ({ course: null })],
+  // "Every 6 hours for 2 doses" ends within the day.
+  [
+    'for number doseWord',
+    (_, { number }) =>
+      number < MAX_DOSES_PER_DAY ? { qualifier: true } : { course: null },
+  ],
+  // "20 drops" is a dose, although "20 tablets" is a pack size.
+  [
+    'number|range drops',
+    ({ number, range }) =>
+      (number ?? range) > MAX_UNITS_PER_DOSE ? { measure: true } : null,
+  ],
   ['number|range strengthUnit|measureUnit form?', () => ({ measure: true })],
   [
     'number|range form|doseUnit',
@@ -63,6 +100,21 @@ const SCHEDULE_RULES = [
     'perDay|everyDay dose|measure count',
     (_, __, { count }) => ({ frequency: count }),
   ],
+  // "2 g a day in 2 divided doses".
+  [
+    'perDay|everyDay divided count',
+    (_, __, { count }) => ({ frequency: count }),
+  ],
+  [
+    'perDay|everyDay divided number doseWord',
+    (_, __, { number }) => ({ frequency: number }),
+  ],
+  // "2 x 5 ml spoonfuls".
+  [
+    'count measure doseUnit',
+    ({ count, timesDose }) => (timesDose ? null : { dose: count }),
+  ],
+  ['clockTime rangeWord clockTime', () => ({ qualifier: true })],
   ['count frequency', ({ count }, interval) => (count === 1 ? interval : null)],
   [
     'count dose|number perDay|everyDay',
@@ -110,6 +162,17 @@ const ALTERNATIVE_RULES = [
   ['food offset', food => food],
   // "2 hari sekali" is "once in two days".
   ['duration count', () => ({ irregular: true })],
+  ['perDay|everyDay rangeWord frequency', () => ({ irregular: true })],
+  // "Once at night".
+  [
+    'count preposition? article? timeOfDay',
+    ({ count }, time) => (count === 1 ? time : null),
+  ],
+  // "1 tablet 3/day" is three doses, whether the 3 counts times or tablets.
+  [
+    'dose number perDay',
+    ({ dose }, { number }) => (dose === 1 ? { dose, frequency: number } : null),
+  ],
   // "5 jours sur 7".
   ['duration preposition number', () => ({ irregular: true })],
   // "5 x 20 tablets" is the pack size.

@@ -11,6 +11,7 @@ import {
 import { NO_TAGS } from '../parsing/tokens';
 import { DOSE_GRAMMAR } from './doseGrammar';
 import { DOSE_NUMBER_MATCHERS } from './doseNumbers';
+import { matchMisreadRestriction } from './misreadWords';
 
 const LEXICON_SECTIONS = ['calendar', 'medicine', 'directions'];
 const ENDING_LENGTHS = [5, 6];
@@ -57,15 +58,22 @@ function matchFirstRule(rules, terms, index) {
   return null;
 }
 
-/** Matches a unit whose punctuation changes its meaning: "2 fois/jour", "1x/week", "14-täglich". */
+/** Matches a unit whose punctuation changes its meaning: "2 fois/jour", "1x/week", "7+ days". */
 function matchPunctuatedUnit(terms, index) {
   const term = terms[index];
   const isSlashed = term.gap.trim() === '/';
   if (isSlashed && hasTag(term, 'day')) {
     return { length: 1, tags: { perDay: true } };
   }
+  if (
+    term.gap.includes('+') &&
+    hasAnyTag(term, ['times', 'hour', 'day', 'week'])
+  ) {
+    return { length: 1, tags: { qualifier: true } };
+  }
+  // "14-täglich" is every 14 days.
   const isIrregular = isSlashed
-    ? hasAnyTag(term, ['week', 'month'])
+    ? hasAnyTag(term, ['week', 'month', 'year'])
     : term.gap === '-' &&
       hasTag(term, 'perDay') &&
       hasTag(terms[index - 1], 'number');
@@ -86,6 +94,7 @@ export function parseDoseTerms(page) {
   const dictionaries = getDictionaries(page.langs, LEXICON_SECTIONS);
   const matchers = [
     (terms, index) => matchConditionalVerb(terms[index], dictionaries),
+    (terms, index) => matchMisreadRestriction(terms[index], dictionaries),
     matchDate,
     matchPunctuatedUnit,
     ...DOSE_NUMBER_MATCHERS,

@@ -1,3 +1,4 @@
+import { getLast, groupRuns, sortBy } from '../../collections';
 import {
   filterByTag,
   getUniqueValue,
@@ -6,20 +7,38 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import {
-  hasVaryingDose,
-  MAX_UNITS_PER_DOSE,
-  QUALIFIER_TAGS,
-  SCHEDULE_TAGS,
-} from './statements';
-import { countUnexplainedWords } from './unknownWords';
-
-// "Every 2 hours" rarely includes the night, so a higher count would be a guess.
-const MAX_DOSES_PER_DAY = 6;
+import { MAX_DOSES_PER_DAY, MAX_UNITS_PER_DOSE } from './doseGrammar';
+import { QUALIFIER_TAGS, SCHEDULE_TAGS } from './doseTags';
+import { hasVaryingDose } from './statements';
+import { countUnexplainedWords, isProductName } from './unknownWords';
 
 // A stated frequency tolerates a body part or a route. A count from times of day tolerates nothing.
 const MAX_UNEXPLAINED_WORD_COUNT = 2;
-const SCHEDULE_DOUBT_TAGS = ['then', 'maximum', ...QUALIFIER_TAGS];
+const SCHEDULE_DOUBT_TAGS = ['then', 'maximum', 'clock', ...QUALIFIER_TAGS];
+const RANGE_MARK = /^[-/]/;
+
+/** Matches "zwei-, dreimal täglich" and "1 tablet 4 6 hourly": a frequency that ends a range. */
+function hasFrequencyRange(terms) {
+  const hasDose = includesTag(terms, 'dose');
+  return terms.some((term, index) => {
+    const next = terms[index + 1];
+    const isSmallNumber = term.tags.number <= MAX_UNITS_PER_DOSE;
+    return (
+      hasTag(next, 'frequency') &&
+      (RANGE_MARK.test(next.gap)
+        ? isSmallNumber || hasTag(term, 'perDay')
+        : isSmallNumber && hasDose)
+    );
+  });
+}
+
+/** A body part or a route follows a preposition. A word right after the frequency may limit it. */
+function hasUnknownSuffix(terms) {
+  return terms.some(
+    (term, index) =>
+      hasTag(term, 'frequency') && isUnknownWord(terms[index + 1]),
+  );
+}
 
 function isUnderstood({ terms }) {
   if (!includesTag(terms, 'dose', 'number', ...SCHEDULE_TAGS)) {
@@ -32,6 +51,8 @@ function isUnderstood({ terms }) {
       : 0;
   return (
     countUnexplainedWords(terms) <= maxWordCount &&
+    !hasFrequencyRange(terms) &&
+    !hasUnknownSuffix(terms) &&
     !includesTag(terms, 'or', 'optional', ...SCHEDULE_DOUBT_TAGS)
   );
 }
@@ -46,9 +67,21 @@ function listDoses(terms) {
   // A measure after a name, as in "Senna 7.5 mg", is the strength.
   const measures = terms.filter(
     (term, index) =>
-      hasTag(term, 'measure') && !isUnknownWord(terms[index - 1]),
+      hasTag(term, 'measure') &&
+      (term.gap.includes(':') || !isUnknownWord(terms[index - 1])),
   );
   return doses.length > 0 ? doses : measures;
+}
+
+/** Matches "in the evening at bedtime", but not the list "evening, bedtime". */
+function isBedtimePhrase(terms) {
+  const times = filterByTag(terms, 'timeOfDay');
+  return (
+    times.every(({ tags }) => ['evening', 'night'].includes(tags.timeOfDay)) &&
+    terms
+      .slice(terms.indexOf(times[0]) + 1, terms.indexOf(getLast(times)) + 1)
+      .every(term => term.gap.trim() === '')
+  );
 }
 
 /** Counts "morning and night" or "8:00, 20:00". Returns null if the two notations disagree. */
@@ -59,17 +92,35 @@ function countTimes(terms, doseCount) {
   const clockTimes = new Set(
     filterByTag(terms, 'clockTime').map(term => term.text),
   );
-  // "In the evening at bedtime" is one time, unless each has its own dose.
+  // Two names may describe one time, unless each has its own dose.
   const overlaps =
     (names.has('evening') && names.has('night')) ||
     (names.has('noon') && names.has('afternoon'));
   if (overlaps && doseCount !== names.size) {
-    return names.size === 2 ? 1 : null;
+    return isBedtimePhrase(terms) ? 1 : null;
   }
   return getUniqueValue([names.size, clockTimes.size].filter(size => size > 0));
 }
 
-/** Counts the listed times if they share one dose, or if each has its own. */
+/** Whether every dose precedes its times, or every dose follows them. */
+function alternatesDosesAndTimes(doses, times) {
+  const isTime = term => hasAnyTag(term, ['timeOfDay', 'clockTime']);
+  const runs = groupRuns(
+    sortBy([...doses, ...times], term => term.start),
+    (run, term) => isTime(run[0]) === isTime(term),
+  );
+  return doses.length === 0 || runs.length === 2 * doses.length;
+}
+
+/** A slash offers a choice of times, and a hyphen between clock times makes a range. */
+function isAlternativeTime(time, index) {
+  return (
+    time.gap.includes('/') ||
+    (index > 0 && hasTag(time, 'clockTime') && time.gap.includes('-'))
+  );
+}
+
+/** Counts the listed times if each has a dose, shared or its own. */
 function countListedTimes(instructions) {
   const timedInstructions = instructions.filter(({ terms }) =>
     includesTag(terms, 'timeOfDay', 'clockTime'),
@@ -78,19 +129,17 @@ function countListedTimes(instructions) {
   const times = filterByTag(terms, 'timeOfDay', 'clockTime');
   const doses = listDoses(terms);
   const timeCount = countTimes(terms, doses.length);
-  // A further "and" or a bare meal adds a time that was not understood, and a slash offers a choice.
+  // A further "and" or a bare meal adds a time that was not understood.
   const isComplete =
     filterByTag(terms, 'and').length < timeCount &&
     filterByTag(terms, 'meal').every(meal => hasTag(meal, 'timeOfDay')) &&
-    !times.some(time => time.gap.includes('/')) &&
+    !times.some(isAlternativeTime) &&
     !doses.some(dose => getUnitCount(dose) === 0);
-  const isAmongTimes = dose =>
-    dose.start > times[0].start && dose.start < times[times.length - 1].start;
-  const sharesDose =
+  const sharesDoses =
     timeCount === 1 ||
-    (timedInstructions.length === 1 && !doses.some(isAmongTimes));
+    (timedInstructions.length === 1 && alternatesDosesAndTimes(doses, times));
   const hasDoses =
-    doses.length === timeCount || (doses.length <= 1 && sharesDose);
+    doses.length === timeCount || (doses.length < timeCount && sharesDoses);
   return isComplete && hasDoses ? timeCount : null;
 }
 
@@ -101,7 +150,8 @@ function isSingleDailyDose(terms) {
   const hasUnknownCount = terms.some(
     (term, index) =>
       hasAnyTag(term, ['perDay', 'everyDay']) &&
-      isUnknownWord(terms[index - 1]),
+      isUnknownWord(terms[index - 1]) &&
+      !isProductName(terms, index - 1),
   );
   if (doses.length !== 1 || hasUnknownCount || includesTag(terms, 'and')) {
     return false;
@@ -119,9 +169,13 @@ function countDoses(instructions, statements) {
   );
   const hasTimes = includesTag(terms, 'timeOfDay', 'clockTime');
   if (counts.length > 0) {
-    return getUniqueValue(
-      hasTimes ? [...counts, countListedTimes(instructions)] : counts,
-    );
+    // "10 mg twice daily, 5 mg daily".
+    const hasSecondSchedule =
+      includesTag(terms, 'perDay', 'everyDay') && listDoses(terms).length > 1;
+    if (hasTimes) {
+      return getUniqueValue([...counts, countListedTimes(instructions)]);
+    }
+    return hasSecondSchedule ? null : getUniqueValue(counts);
   }
   const hasStrayTime = statements.some(
     statement =>

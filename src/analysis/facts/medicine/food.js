@@ -6,7 +6,7 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import { SCHEDULE_TAGS } from './statements';
+import { SCHEDULE_TAGS } from './doseTags';
 
 const DOUBT_TAGS = [
   'negation',

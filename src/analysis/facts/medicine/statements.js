@@ -1,3 +1,4 @@
+import { getLast, groupRuns } from '../../collections';
 import {
   filterByTag,
   hasAnyTag,
@@ -6,6 +7,8 @@ import {
   isUnknownWord,
 } from '../parsing/terms';
 import { CLAUSE_BREAK, startsInLowerCase } from '../parsing/tokens';
+import { MAX_UNITS_PER_DOSE, MIN_PACK_SIZE } from './doseGrammar';
+import { IRREGULAR_TAGS, QUALIFIER_TAGS, SCHEDULE_TAGS } from './doseTags';
 import { parseDoseTerms } from './doseTerms';
 
 /**
@@ -17,40 +20,6 @@ import { parseDoseTerms } from './doseTerms';
  *   instruction says how to take the medicine. A restriction makes that conditional, irregular or
  *   a limit. A prohibition negates a meal or a duration, and a cancellation the dose itself.
  */
-
-/** A larger number is a pack size, or a strength without its unit. */
-export const MAX_UNITS_PER_DOSE = 10;
-
-export const SCHEDULE_TAGS = [
-  'frequency',
-  'perDay',
-  'everyDay',
-  'timeOfDay',
-  'clockTime',
-];
-export const IRREGULAR_TAGS = ['irregular', 'asNeeded', 'weekday', 'cycle'];
-
-/** Words that change a schedule. Any that the grammar has not consumed is not understood. */
-export const QUALIFIER_TAGS = [
-  'qualifier',
-  'dateBound',
-  'date',
-  'shortWeekday',
-  'minimum',
-  'every',
-  'times',
-  'count',
-  'offset',
-  'hour',
-  'hourly',
-  'day',
-  'week',
-  'month',
-  'before',
-  'after',
-  'beforeSuffix',
-  'afterSuffix',
-];
 
 const NUMBER_TAGS = [
   'number',
@@ -81,24 +50,44 @@ const UNFINISHED_TAGS = [
   'maximum',
   'stop',
 ];
+const CONTINUATION_TAGS = [
+  ...SCHEDULE_TAGS,
+  ...IRREGULAR_TAGS,
+  ...DETAIL_TAGS,
+  'every',
+  'maximum',
+  'neutral',
+];
+const MAX_OPEN_TERM_COUNT = 12;
 
-function startsStatement(term, previous, source) {
+/** Matches "TAKE 1 TABLET BY MOUTH", which leaves its schedule to the next line. */
+function isOpenInstruction(terms) {
+  return (
+    terms.length <= MAX_OPEN_TERM_COUNT &&
+    (hasTag(terms[0], 'verb') || terms[0].tags.dose < MIN_PACK_SIZE) &&
+    !includesTag(terms, 'aside', ...SCHEDULE_TAGS)
+  );
+}
+
+function startsStatement(term, previousTerms, source) {
+  const previous = getLast(previousTerms);
   if (term.startsSentence || hasAnyTag(term, ['expiry', 'packLabel'])) {
     return true;
   }
   if (hasTag(term, 'negation') && CLAUSE_BREAK.test(term.gap)) {
     return true;
   }
-  const completesVerb =
-    hasTag(previous, 'verb') && hasAnyTag(term, DETAIL_TAGS);
-  return (
-    term.gap.includes('\n') &&
-    !term.gap.includes(',') &&
-    !completesVerb &&
-    !startsInLowerCase(source[term.start]) &&
-    !hasAnyTag(term, LINKING_TAGS) &&
-    !hasAnyTag(previous, UNFINISHED_TAGS)
-  );
+  if (!term.gap.includes('\n')) {
+    return false;
+  }
+  const isWrapped =
+    term.gap.includes(',') ||
+    startsInLowerCase(source[term.start]) ||
+    hasAnyTag(term, LINKING_TAGS) ||
+    hasAnyTag(previous, UNFINISHED_TAGS) ||
+    (hasTag(previous, 'verb') && hasAnyTag(term, DETAIL_TAGS)) ||
+    (hasAnyTag(term, CONTINUATION_TAGS) && isOpenInstruction(previousTerms));
+  return !isWrapped;
 }
 
 function hasAction(terms) {
@@ -225,12 +214,9 @@ export function hasVaryingDose(terms) {
 
 /** @returns {Statement[]} All the page's text, in reading order. */
 export function splitStatements(page) {
-  const groups = [];
-  parseDoseTerms(page).forEach((term, index, terms) => {
-    if (startsStatement(term, terms[index - 1], page.source)) {
-      groups.push([]);
-    }
-    groups[groups.length - 1].push(term);
-  });
+  const groups = groupRuns(
+    parseDoseTerms(page),
+    (terms, term) => !startsStatement(term, terms, page.source),
+  );
   return groups.map(terms => ({ terms, role: getRole(terms) }));
 }

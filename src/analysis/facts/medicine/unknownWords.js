@@ -1,5 +1,5 @@
 import { hasAnyTag, hasTag, isUnknownWord } from '../parsing/terms';
-import { SCHEDULE_TAGS } from './statements';
+import { SCHEDULE_TAGS } from './doseTags';
 
 const MAX_PURPOSE_WORD_COUNT = 4;
 const PRODUCT_TAGS = ['measure', 'form'];
@@ -30,7 +30,7 @@ function isPurpose(terms, index) {
 }
 
 /** Matches the name in "one Senna tablet" and "1 tablet of Senna". */
-function isProductName(terms, index) {
+export function isProductName(terms, index) {
   return (
     hasAnyTag(terms[index + 1], PRODUCT_TAGS) ||
     (hasTag(terms[index - 1], 'of') &&

@@ -1,4 +1,17 @@
-import { filterByTag, hasAnyTag, hasTag, includesTag } from './terms';
+import { getLast } from '../../collections';
+import {
+  DECIMALS,
+  DIGIT_SEPARATOR,
+  findNumberEnd,
+  parseCents,
+} from './numbers';
+import {
+  filterByTag,
+  hasAnyTag,
+  hasTag,
+  includesTag,
+  isUnknownWord,
+} from './terms';
 import { NO_TAGS } from './tokens';
 
 /**
@@ -11,55 +24,25 @@ import { NO_TAGS } from './tokens';
  * @property {boolean} isMoney Whether a currency or a mark sets it apart from a count or a phone number.
  */
 
-const MAX_DIGIT_RUN_COUNT = 6;
-const MAX_INTEGER_LENGTH = 10;
-const DIGIT_SEPARATOR = /^[.,'’]$/;
 const MARK = /[.,'’]/;
-const SPACED_MARK = /^(?: [.,] ?|[.,] )$/;
 const REFERENCE_SEPARATOR = /^[/:-]$/;
-const DECIMALS = / ?[.,] ?(\d{1,2})$/;
-const PLAIN_INTEGER = /^(?:0{1,2}|[1-9]\d*)$/;
-const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([.,'’ ]|[.,] )\d{3}(?:\1\d{3})*$/;
-const LAKH_GROUPING = /^[1-9]\d?(?:,\d\d)+,\d{3}$/;
 // "2 150.00" can be a quantity and a price: countries that group by spaces use a decimal comma.
 const QUANTITY_AND_PRICE = /^\d+ \d{3}\.\d+$/;
 const LEADING_MARK = /(?:^|\s)[.,]$/;
 const LEADING_MINUS = /(?:^|[\s(=])-$|[:\n]\s*\s- $|\n- $/;
 const LEADING_DASH = /^ *- +$/;
 const TRAILING_MINUS = /^(?:-(?:\s|$)| -(?:\n|$))/;
-
-function continuesNumber(previous, term) {
-  if (!hasTag(term, 'digits')) {
-    return false;
-  }
-  const isGroup = term.text.length === 3 && previous.text.length <= 3;
-  return (
-    DIGIT_SEPARATOR.test(term.gap) ||
-    (term.gap === ' ' && isGroup) ||
-    (SPACED_MARK.test(term.gap) && (isGroup || term.text.length === 2))
-  );
-}
-
-/** Digit grouping decides the decimal mark: one or two digits follow it, and three form a group. */
-function parseCents(printed) {
-  const decimals = DECIMALS.exec(printed);
-  const integer = decimals ? printed.slice(0, decimals.index) : printed;
-  const digits = integer.replace(/\D/g, '');
-  const isWellFormed = [PLAIN_INTEGER, THOUSANDS_GROUPING, LAKH_GROUPING].some(
-    pattern => pattern.test(integer),
-  );
-  return isWellFormed && digits.length <= MAX_INTEGER_LENGTH
-    ? Number(digits + (decimals?.[1] ?? '').padEnd(2, '0'))
-    : null;
-}
+const NO_SUBUNITS = { length: 0, cents: 0 };
 
 function readSign(run, next, source) {
-  const { end } = run[run.length - 1];
-  const suffix = source.slice(end, end + 3);
-  const gaps = [run[0].gap, run.find(term => hasTag(term, 'digits')).gap];
+  const digits = filterByTag(run, 'digits');
+  const getSuffix = ({ end }) => source.slice(end, end + 3);
+  const suffix = getSuffix(getLast(run));
+  const gaps = [run[0].gap, digits[0].gap];
   const isNegative =
     gaps.some(gap => LEADING_MINUS.test(gap)) ||
     TRAILING_MINUS.test(suffix) ||
+    TRAILING_MINUS.test(getSuffix(getLast(digits))) ||
     (gaps.some(gap => gap.endsWith('(')) && suffix.startsWith(')')) ||
     hasTag(next, 'creditMark');
   if (isNegative) {
@@ -68,7 +51,7 @@ function readSign(run, next, source) {
   return gaps.some(gap => LEADING_DASH.test(gap)) ? 'dash' : 'plus';
 }
 
-/** Matches "l24.50", ",47" and "$.47", which may have lost their first digits. */
+/** Matches "l24.50", "K100", ",47" and "$.47", which may have lost their first digits. */
 function hasDamagedStart([first, second], previous) {
   if (hasTag(first, 'currency')) {
     return (
@@ -76,7 +59,8 @@ function hasDamagedStart([first, second], previous) {
     );
   }
   return (
-    (first.gap === '' && previous?.tags === NO_TAGS) ||
+    (first.gap === '' &&
+      (previous?.tags === NO_TAGS || hasTag(previous, 'multiplier'))) ||
     LEADING_MARK.test(first.gap)
   );
 }
@@ -101,17 +85,6 @@ function hasDamagedEnd(run, next, hasDecimals) {
   );
 }
 
-function findNumberEnd(terms, start) {
-  let end = start + 1;
-  while (
-    end - start < MAX_DIGIT_RUN_COUNT &&
-    continuesNumber(terms[end - 1], terms[end])
-  ) {
-    end += 1;
-  }
-  return end;
-}
-
 /** Skips a currency, or two as in "MXN $". */
 function skipCurrencies(terms, index) {
   if (!hasTag(terms[index], 'currency')) {
@@ -126,6 +99,69 @@ function isReferencePart(left, right) {
     hasTag(right, 'digits') &&
     REFERENCE_SEPARATOR.test(right.gap)
   );
+}
+
+/** Whether the term at `index` is a whole number of two digits, which may be an amount's cents. */
+function isCentCount(terms, index) {
+  return (
+    hasTag(terms[index], 'digits') &&
+    terms[index].text.length === 2 &&
+    findNumberEnd(terms, index) === index + 1
+  );
+}
+
+/**
+ * Reads what continues a whole amount at `index`, as in "45€90" and "15 dollars and 50 cents".
+ *
+ * @returns {{length: number, cents: ?number}} `cents` is null for a number of unclear meaning, as in
+ *   "20 euros con 50" and "£40 to £50".
+ */
+function readSubunits(terms, index) {
+  const isLinked = hasTag(terms[index], 'numberLink');
+  const start = isLinked ? skipCurrencies(terms, index + 1) : index;
+  const [number, unit] = terms.slice(start, start + 2);
+  if (!hasTag(number, 'digits') || hasTag(unit, 'unit')) {
+    return NO_SUBUNITS;
+  }
+  if (hasTag(unit, 'subunit') && number.text.length <= 2) {
+    return { length: start + 2 - index, cents: number.tags.number };
+  }
+  if (isLinked) {
+    return { length: 0, cents: null };
+  }
+  return number.gap === '' && isCentCount(terms, start)
+    ? { length: 1, cents: number.tags.number }
+    : NO_SUBUNITS;
+}
+
+/** In "$5 $6" and "2 $6.00", but not in "45 € 90", the currency belongs to the next number. */
+function skipTrailingCurrencies(terms, numberEnd, { hasPrefix, hasDecimals }) {
+  const suffixEnd = skipCurrencies(terms, numberEnd);
+  const mayPrecedeCents =
+    hasTag(terms[suffixEnd + 1], 'subunit') ||
+    (isCentCount(terms, suffixEnd) && terms[suffixEnd].gap === ' ');
+  const startsNextAmount =
+    hasTag(terms[suffixEnd], 'digits') &&
+    terms[numberEnd].gap !== '' &&
+    (hasPrefix || !(hasDecimals || mayPrecedeCents));
+  return startsNextAmount ? numberEnd : suffixEnd;
+}
+
+/** An unknown word can name another country's currency: "J$100", "100 pesos cubanos". */
+function readCurrencies(run, previous, next) {
+  const isQualified = term =>
+    (term === run[0] && term.gap === '' && previous?.tags === NO_TAGS) ||
+    (term === getLast(run) && isUnknownWord(next) && next.gap === ' ');
+  return filterByTag(run, 'currency').map(term =>
+    isQualified(term) && !isCurrencyCode(term.tags.currency)
+      ? 'unknown'
+      : term.tags.currency,
+  );
+}
+
+/** Distinguishes an ISO 4217 code from the name of a family of currencies, such as "dollar". */
+export function isCurrencyCode(currency) {
+  return currency === currency.toUpperCase();
 }
 
 /** A `mergeTerms` matcher for a number with its currency. A number with a unit is a `quantity`. */
@@ -145,29 +181,32 @@ export function matchAmount(terms, index, source) {
   if (
     hasAnyTag(
       terms[numberEnd],
-      hasPrefix ? ['multiplier'] : ['multiplier', 'unit'],
+      hasPrefix ? ['multiplier'] : ['multiplier', 'unit', 'subunit'],
     )
   ) {
     return { length: numberEnd + 1 - index, tags: { quantity: true } };
   }
-  const suffixEnd = skipCurrencies(terms, numberEnd);
   const printed = source.slice(terms[start].start, terms[numberEnd - 1].end);
   const hasDecimals = DECIMALS.test(printed);
-  // In "$5 $6" and "2 $6.00", the currency after the number belongs to the next one.
-  const startsNextAmount =
-    hasTag(terms[suffixEnd], 'digits') &&
-    terms[numberEnd].gap !== '' &&
-    (hasPrefix || !hasDecimals);
-  const end = startsNextAmount ? numberEnd : suffixEnd;
+  const unitsEnd = skipTrailingCurrencies(terms, numberEnd, {
+    hasPrefix,
+    hasDecimals,
+  });
+  const isWholeMoney = !hasDecimals && (hasPrefix || unitsEnd > numberEnd);
+  const subunits = isWholeMoney ? readSubunits(terms, unitsEnd) : NO_SUBUNITS;
+  const end = unitsEnd + subunits.length;
   const run = terms.slice(index, end);
+  const cents = parseCents(printed);
   const isUnreadable =
+    cents === null ||
+    subunits.cents === null ||
     hasDamagedStart(run, terms[index - 1]) ||
     hasDamagedEnd(run, terms[end], hasDecimals) ||
     (!hasPrefix && QUANTITY_AND_PRICE.test(printed));
   const amount = {
-    cents: isUnreadable ? null : parseCents(printed),
+    cents: isUnreadable ? null : cents + subunits.cents,
     sign: readSign(run, terms[end], source),
-    currencies: filterByTag(run, 'currency').map(term => term.tags.currency),
+    currencies: readCurrencies(run, terms[index - 1], terms[end]),
     isMoney: includesTag(run, 'currency') || MARK.test(printed),
   };
   return { length: run.length, tags: { amount } };

@@ -1,4 +1,5 @@
 import { hasTag } from './terms';
+import { NO_TAGS } from './tokens';
 
 /**
  * The value of a `date` tag. It need not exist in the calendar. If `isOrderUnknown`, the date is
@@ -12,7 +13,8 @@ const MAX_YEAR = 2099;
 const CENTURY_START = 2000;
 const MONTH_COUNT = 12;
 const MAX_DATE_TERM_COUNT = 6;
-const NUMERIC_SEPARATOR = /^ ?[./-] ?$/;
+const NUMERIC_SEPARATOR = /^ ?[./\\-] ?$/;
+const TIGHT_SEPARATOR = /^[/-]$/;
 const WORD_SEPARATOR = /^[ .,/'’°º-]{0,3}$/;
 const DIGIT_SEPARATOR = /^[.,:/-]$/;
 
@@ -56,6 +58,13 @@ function isPartialYear(term, next) {
   );
 }
 
+/** Whether a letter stands in place of the first digit, as in "l5/03/2027". */
+function isPartialDay(term, previous) {
+  return (
+    term.text.length === 1 && term.gap === '' && previous?.tags === NO_TAGS
+  );
+}
+
 function readNumericDate([first, second, third]) {
   const hasSeparators =
     NUMERIC_SEPARATOR.test(second.gap) &&
@@ -86,7 +95,9 @@ function readNamedDate([first, second, third]) {
         }
       : null;
   if (isFullYear(first)) {
-    return createDate(first, second, third);
+    return hasTag(third, 'monthName') && TIGHT_SEPARATOR.test(third.gap)
+      ? createDate(first, third, second)
+      : createDate(first, second, third);
   }
   if (hasTag(first, 'monthName')) {
     // In "NOV 27 30 tablets", 30 is not a year.
@@ -116,6 +127,7 @@ export function matchDate(terms, index) {
   const continuesNumber = (left, right) =>
     areJoinedDigits(left, right) && (right.gap !== '-' || parts[1].gap === '-');
   const isPartial =
+    isPartialDay(first, terms[index - 1]) ||
     continuesNumber(terms[index - 1], first) ||
     continuesNumber(parts[2], next) ||
     (!isFullYear(first) && isPartialYear(parts[2], next));

@@ -7,6 +7,7 @@ import { NO_TAGS } from './tokens';
  *
  * @typedef {object} Field
  * @property {Term} keyword
+ * @property {Term[]} sentence The terms before `keyword` in its sentence and line.
  * @property {Term[]} context The terms before `keyword`, back to the previous sum of money.
  * @property {Term[]} before The terms before `keyword`, back to the previous number.
  * @property {Term[]} between The terms from `keyword` to `value`, or to the end of the label.
@@ -112,13 +113,13 @@ function findValueBelow(page, labelLine, rowIndex, isValue) {
   // Among several values of one type, side by side or stacked, the label's own is not known.
   const { line } = below;
   const type = ['date', 'amount'].filter(tag => tag in line.terms[index].tags);
-  const isRival = (term, termLine) =>
+  const isSameType = (term, termLine) =>
     hasAnyTag(term, type) && isValue(term, termLine);
   const next = findLineBelow(page, line, below.rowIndex)?.line;
-  const hasRival =
-    line.terms.slice(index + 1).some(term => isRival(term, line)) ||
-    (next?.terms.length === 1 && isRival(next.terms[0], next));
-  return hasRival ? null : { line, index, isBelow: true };
+  const isAmbiguous =
+    line.terms.slice(index + 1).some(term => isSameType(term, line)) ||
+    (next?.terms.length === 1 && isSameType(next.terms[0], next));
+  return isAmbiguous ? null : { line, index, isBelow: true };
 }
 
 function readField(page, { rowIndex, cellIndex, termIndex }, isValue) {
@@ -135,6 +136,7 @@ function readField(page, { rowIndex, cellIndex, termIndex }, isValue) {
   }
   return {
     keyword: line.terms[termIndex],
+    sentence: takePrecedingTerms(line.terms, termIndex, () => false),
     context: takePrecedingTerms(line.terms, termIndex, isMoney),
     before: takePrecedingTerms(line.terms, termIndex, isNumber),
     between: offset === -1 ? following : following.slice(0, offset),

@@ -1,3 +1,4 @@
+import { getLast } from '../../collections';
 import { NO_TAGS } from './tokens';
 
 const MAX_PHRASE_LENGTH = 40;
@@ -49,7 +50,7 @@ export function mergeTerms(terms, matchRun) {
     if (match) {
       const run = terms.slice(index, index + match.length);
       const { gap, startsSentence, start } = run[0];
-      const { end } = run[run.length - 1];
+      const { end } = getLast(run);
       const text = run.map(term => term.text).join('');
       mergedTerms.push({
         text,

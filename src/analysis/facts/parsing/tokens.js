@@ -1,3 +1,4 @@
+import { getLast } from '../../collections';
 import { foldDigits } from '../../foldText';
 import { foldPhrase, getSentenceRules } from '../../lexicons/index';
 
@@ -86,7 +87,7 @@ export function splitTokens(source, lang) {
   const tokens = [];
   for (const match of source.matchAll(TOKEN)) {
     const printed = match[0];
-    const previous = tokens[tokens.length - 1];
+    const previous = getLast(tokens);
     const gap = source.slice(previous?.end ?? 0, match.index);
     const startsSentence =
       previous === undefined ||
