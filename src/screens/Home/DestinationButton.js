@@ -9,7 +9,13 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { ChevronRight } from '../../theme/icons';
 import { SPACING, TARGET_SIZE } from '../../theme/metrics';
 
-export const DestinationButton = ({ icon, title, hint, onPress }) => {
+export const DestinationButton = ({
+  icon,
+  title,
+  hint,
+  showsHint,
+  onPress,
+}) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
   const isCompact = useIsCompact();
@@ -24,9 +30,11 @@ export const DestinationButton = ({ icon, title, hint, onPress }) => {
       <IconBadge icon={icon} size={isCompact ? 52 : 72} />
       <View style={styles.textColumn}>
         <ThemedText variant="title">{title}</ThemedText>
-        <ThemedText variant="secondary" color={colors.foregroundMuted}>
-          {hint}
-        </ThemedText>
+        {showsHint && (
+          <ThemedText variant="secondary" color={colors.foregroundMuted}>
+            {hint}
+          </ThemedText>
+        )}
       </View>
       {!isCompact && <Icon icon={ChevronRight} />}
     </Touchable>

@@ -4,6 +4,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TopBar } from '../../components/common/TopBar';
 import { APP_NAME } from '../../constants/app';
 import { useLocale } from '../../context/LocaleContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { HeartHandshake, History, Settings } from '../../theme/icons';
 import { SPACING } from '../../theme/metrics';
@@ -13,6 +14,8 @@ import { ReadButton } from './ReadButton';
 const HomeScreen = ({ navigation }) => {
   const { t } = useLocale();
   const isLandscape = useIsLandscape();
+  // Without their hints, all three buttons fit on a small phone in every language.
+  const showsHints = !useIsCompact();
 
   const settingsButton = (
     <IconButton
@@ -30,17 +33,20 @@ const HomeScreen = ({ navigation }) => {
     >
       <View style={[styles.buttons, isLandscape && styles.landscapeButtons]}>
         <ReadButton
+          showsHint={showsHints}
           onPress={() => navigation.navigate('Camera')}
           style={isLandscape && styles.half}
         />
         <View style={[styles.destinations, isLandscape && styles.half]}>
           <DestinationButton
+            showsHint={showsHints}
             icon={History}
             title={t('home.history')}
             hint={t('home.historyHint')}
             onPress={() => navigation.navigate('History')}
           />
           <DestinationButton
+            showsHint={showsHints}
             icon={HeartHandshake}
             title={t('home.family')}
             hint={t('home.familyHint')}

@@ -10,12 +10,12 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 
 const HALO_SCALES = [1.43, 1.22];
 
-export const ReadButton = ({ onPress, style }) => {
+export const ReadButton = ({ showsHint, onPress, style }) => {
   const { t } = useLocale();
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
   const isTall = useIsTall();
-  const lensSize = isTall ? 148 : 60;
+  const lensSize = isTall ? 148 : 76;
 
   return (
     <Touchable
@@ -54,9 +54,11 @@ export const ReadButton = ({ onPress, style }) => {
       >
         {t('home.read')}
       </ThemedText>
-      <ThemedText color={colors.onAccent} style={styles.text}>
-        {t('home.readHint')}
-      </ThemedText>
+      {showsHint && (
+        <ThemedText color={colors.onAccent} style={styles.text}>
+          {t('home.readHint')}
+        </ThemedText>
+      )}
     </Touchable>
   );
 };

@@ -43,8 +43,8 @@ export const ReadingControls = ({
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const isCompact = useIsCompact();
   const isLandscape = useIsLandscape();
+  const isNarrow = useIsCompact() || isLandscape;
   const playButtonRef = useScreenReaderFocus();
   const isPlaying = useObservable(
     playback,
@@ -63,7 +63,7 @@ export const ReadingControls = ({
       ]}
       contentContainerStyle={[
         styles.content,
-        (isCompact || isLandscape) && styles.narrowContent,
+        isNarrow && styles.narrowContent,
         fontScale >= LARGE_FONT_SCALE && styles.reversedContent,
         { paddingBottom: (isLandscape ? 0 : insets.bottom) + SPACING.sm },
       ]}
@@ -106,7 +106,7 @@ export const ReadingControls = ({
           isIconFilled
           title={t(isPlaying ? 'reading.pause' : 'reading.play')}
           onPress={onTogglePlayback}
-          style={styles.playButton}
+          style={[styles.playButton, isNarrow && styles.narrowPlayButton]}
         />
         <IconButton
           variant="tinted"
@@ -173,5 +173,10 @@ const buildStyles = ({ colors, borderWidth }) =>
       minWidth: TARGET_SIZE.home,
       gap: SPACING.xs,
       paddingHorizontal: SPACING.xs,
+    },
+    narrowPlayButton: {
+      flexDirection: 'column',
+      minWidth: TARGET_SIZE.shutter,
+      gap: 0,
     },
   });

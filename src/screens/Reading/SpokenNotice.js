@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Notice } from '../../components/common/Notice';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useSetting } from '../../hooks/useSetting';
@@ -5,8 +6,8 @@ import { getToneColors } from '../../theme/palettes';
 import { PassageButton } from './PassageButton';
 import { PassageText } from './PassageText';
 
-// Above this zoom the text needs the icon's width.
-const MAX_INLINE_ICON_SCALE = 1.5;
+// The window width, at 100%, below which the text needs the icon's space too.
+const MIN_INLINE_ICON_WIDTH = 280;
 
 export const SpokenNotice = ({
   passage,
@@ -15,7 +16,8 @@ export const SpokenNotice = ({
   ...noticeProps
 }) => {
   const { foreground } = getToneColors(useAppTheme(), tone);
-  const isStacked = useSetting('textScale') > MAX_INLINE_ICON_SCALE;
+  const { width } = useWindowDimensions();
+  const isStacked = width / useSetting('textScale') < MIN_INLINE_ICON_WIDTH;
 
   return (
     <Notice tone={tone} isStacked={isStacked} {...noticeProps}>
