@@ -2,18 +2,20 @@ import { hasRenderTimers } from './clock';
 
 const IDLE_FRAME_COUNT = 2;
 
+const getWindowSize = () => `${innerWidth} × ${innerHeight}`;
+
+// Chromium can dispatch the event several frames after the size has changed.
+let reportedWindowSize = getWindowSize();
+addEventListener('resize', () => {
+  reportedWindowSize = getWindowSize();
+});
+
 function isRendering() {
   return (
-    hasRenderTimers() || [...document.images].some(image => !image.complete)
+    reportedWindowSize !== getWindowSize() ||
+    hasRenderTimers() ||
+    [...document.images].some(image => !image.complete)
   );
-}
-
-/** The safe-area library learns of new insets through the end of a CSS transition. */
-function finishTransitions() {
-  document
-    .getAnimations()
-    .filter(animation => animation instanceof CSSTransition)
-    .forEach(transition => transition.finish());
 }
 
 /** Resolves after consecutive frames with no change to the document and none pending. */
@@ -29,7 +31,6 @@ export async function waitUntilIdle() {
     subtree: true,
   });
   while (idleFrameCount < IDLE_FRAME_COUNT) {
-    finishTransitions();
     await new Promise(requestAnimationFrame);
     // A background task runs after the frame's resize observers.
     await window.scheduler.postTask(() => {}, { priority: 'background' });

@@ -38,7 +38,7 @@ export const SETTINGS_STATES = {
   },
   'settings-voice': {
     steps: pressInSettings('voice.title'),
-    expectedKey: 'voice.nameWithRegion',
+    expectedKey: 'voice.name',
     isMultilingual: true,
   },
   'settings-voice-missing': {

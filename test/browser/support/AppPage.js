@@ -38,6 +38,10 @@ export class AppPage {
       insets,
     });
     await this.page.setViewportSize({ width, height });
+    await this.page.waitForFunction(
+      size => innerWidth === size.width && innerHeight === size.height,
+      { width, height },
+    );
   }
 
   getActiveLayer() {

@@ -1,3 +1,4 @@
+import { mkdtemp, rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { createServer, normalizePath } from 'vite';
 
@@ -7,10 +8,11 @@ const resolvePath = path =>
 /** Serves the preview and the host page on a free loopback port. */
 export async function startServer() {
   const hostPagePath = resolvePath('../host/index.html');
+  // Servers that share a dependency cache invalidate each other's pages.
+  const cacheDir = await mkdtemp(resolvePath('../../../node_modules/.vite-'));
   const server = await createServer({
     configFile: resolvePath('../../../dev/vite.config.mjs'),
-    // A running `npm run dev` keeps its own cache.
-    cacheDir: resolvePath('../../../node_modules/.vite-browser-tests'),
+    cacheDir,
     logLevel: 'error',
     optimizeDeps: { entries: ['index.html', hostPagePath] },
     server: { port: 0, hmr: false, watch: null, forwardConsole: false },
@@ -21,6 +23,9 @@ export async function startServer() {
   return {
     previewUrl,
     hostUrl: `${previewUrl}@fs/${hostPagePath.replace(/^\//, '')}`,
-    close: () => server.close(),
+    async close() {
+      await server.close();
+      await rm(cacheDir, { recursive: true, force: true });
+    },
   };
 }
