@@ -5,7 +5,6 @@ import { getRelativeDay } from '../utils/dates';
 const DAY_AND_MONTH = { day: 'numeric', month: 'long' };
 const FULL_DATE = { ...DAY_AND_MONTH, year: 'numeric' };
 const FORMATTED_NUMBER = /\p{Nd}+([.,\s]\p{Nd}+)*/u;
-const ARABIC_DECIMAL_MARK = '\u066B';
 
 // Constructing an Intl format takes milliseconds on a phone.
 const formatCache = new Map();
@@ -31,7 +30,9 @@ function getFractionOptions(total, optionsForWholeAmount) {
 
 /** Bundles the catalogue of `lang` (as `t`) with its number and date formats. */
 export function createFormatter({ t, lang, region, uses24HourClock }) {
-  const numberLocale = region ? `${lang}-${region}` : lang;
+  // In other scripts a region can switch the digits (ur-IN), which would then differ from the dates'.
+  const numberLocale =
+    region && usesLatinScript(lang) ? `${lang}-${region}` : lang;
   // English dates read "5 March 2027" in every region.
   const dateLocale = lang === 'en' ? 'en-GB' : lang;
   // A 12-hour clock prints "am" and "pm" in Latin letters in other scripts too.
@@ -51,10 +52,7 @@ export function createFormatter({ t, lang, region, uses24HourClock }) {
         maximumFractionDigits: 0,
       }),
     };
-    const number = foldDigits(formatNumber(Number(total), options)).replace(
-      ARABIC_DECIMAL_MARK,
-      '.',
-    );
+    const number = foldDigits(formatNumber(Number(total), options));
     if (!currency) {
       return number;
     }
