@@ -42,6 +42,7 @@ export function addPageToRead(read, page) {
     lang: read.lang ?? page.analysisInput.lang,
     kind: analysis.kind,
     keyFacts: analysis.keyFacts,
+    pendingFacts: analysis.pendingFacts,
     translatedText: null,
     translatedLang: null,
     lowConfidence: analysis.lowConfidence,

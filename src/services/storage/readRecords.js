@@ -12,6 +12,8 @@ import { truncateText } from '../../utils/text';
  * @property {string} lang
  * @property {'bill' | 'medicine' | 'other'} kind
  * @property {KeyFacts | null} keyFacts
+ * @property {{bill: KeyFacts, medicine: KeyFacts} | null} pendingFacts For the kind "other": the
+ *   facts that apply if a further page shows the kind.
  * @property {string | null} translatedText
  * @property {string | null} translatedLang
  * @property {boolean} starred

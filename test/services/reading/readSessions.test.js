@@ -114,6 +114,17 @@ describe('more pages', () => {
     ]);
   });
 
+  test("keep the first page's facts when a later page shows the kind", async () => {
+    const session = await startSession('EXP 01/2025');
+
+    session.addPage(createPage('1 tablet twice daily after food'));
+
+    expect(session.getState().read).toMatchObject({
+      kind: 'medicine',
+      keyFacts: { expiry: '2025-01-31', dosesPerDay: 2 },
+    });
+  });
+
   test('keep the star and drop the translation', async () => {
     const session = await startSession();
     await session.setStarred(true);
