@@ -2,6 +2,7 @@ import { applyTimeout } from '../utils/promises';
 
 const QUERY_TIMEOUT_MS = 5000;
 const STORAGE_TIMEOUT_MS = 10000;
+const ENGINE_START_TIMEOUT_MS = 10000;
 const PROCESSING_TIMEOUT_MS = 30000;
 
 /**
@@ -29,10 +30,17 @@ const TIMEOUTS_MS = {
     multiRemove: STORAGE_TIMEOUT_MS,
     multiSet: STORAGE_TIMEOUT_MS,
   },
+  // iOS answers `openDialer` only after the user has confirmed or cancelled.
+  linking: {
+    openAppSettings: QUERY_TIMEOUT_MS,
+    openDialer: PROCESSING_TIMEOUT_MS,
+  },
   networkMonitor: { getConnection: QUERY_TIMEOUT_MS },
   speechEngine: {
     canSynthesizeToFile: QUERY_TIMEOUT_MS,
-    listVoices: STORAGE_TIMEOUT_MS,
+    listVoices: ENGINE_START_TIMEOUT_MS,
+    openEngineInstaller: QUERY_TIMEOUT_MS,
+    openVoiceInstaller: QUERY_TIMEOUT_MS,
   },
   textRecognizer: { recognizeText: PROCESSING_TIMEOUT_MS },
   translator: {

@@ -16,6 +16,7 @@ describe.each(PLATFORMS)('linking on %s', platform => {
   });
 
   test('rejects on a device without a dialer', async () => {
+    phone.linking.canOpenURL.mockResolvedValue(false);
     phone.linking.openURL.mockRejectedValue(new Error('Could not open URL'));
 
     await expect(linking.openDialer('+12025550123')).rejects.toThrow(
@@ -28,4 +29,12 @@ describe.each(PLATFORMS)('linking on %s', platform => {
 
     expect(phone.linking.openSettings).toHaveBeenCalledTimes(1);
   });
+});
+
+test('resolves on iOS when the user cancels the call confirmation', async () => {
+  const phone = installNativeModules('ios');
+  const linking = require('../../src/native/linking').createLinking();
+  phone.linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
+
+  await expect(linking.openDialer('+12025550123')).resolves.toBeUndefined();
 });

@@ -41,6 +41,7 @@ export function installAccessibilityInfo() {
 
 export function installLinking() {
   return {
+    canOpenURL: Linking.canOpenURL.mockReset().mockResolvedValue(true),
     openURL: Linking.openURL.mockReset().mockResolvedValue(true),
     openSettings: Linking.openSettings.mockReset().mockResolvedValue(true),
   };
