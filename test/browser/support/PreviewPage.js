@@ -5,17 +5,15 @@ const RECOGNITION_TIMEOUT_MS = 90000;
 
 /** The app as `npm run dev` serves it, with real recognition and speech on timers. */
 export class PreviewPage extends AppPage {
-  /** Requests to any origin but the preview's, which are blocked. */
+  /** Requests to any origin but the preview's, including those of workers. */
   externalUrls = [];
 
   async loadPreview(previewUrl, conditions) {
-    await this.page.context().route(
-      url => url.origin !== new URL(previewUrl).origin,
-      route => {
-        this.externalUrls.push(route.request().url());
-        return route.abort();
-      },
-    );
+    this.page.context().on('request', request => {
+      if (new URL(request.url()).origin !== new URL(previewUrl).origin) {
+        this.externalUrls.push(request.url());
+      }
+    });
     const params = new URLSearchParams({
       panel: 'off',
       scenario: 'home',
@@ -32,7 +30,7 @@ export class PreviewPage extends AppPage {
     await this.getControl('camera.shutter').click();
   }
 
-  /** Waits for Reading to start speaking, and resolves its texts from then on in spoken order. */
+  /** Skips through Reading's speech, and resolves its texts in spoken order. */
   async finishSpeech() {
     await this.page.getByTestId('spoken-word').waitFor();
     const playButton = this.getControl('reading.play');

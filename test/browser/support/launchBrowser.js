@@ -21,7 +21,13 @@ function findChromium() {
 export function launchBrowser() {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH || findChromium(),
-    // Without hinting, glyphs have the fractional widths that they have on a phone.
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      // Only the test server's address resolves.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      // Without hinting, glyphs have the fractional widths that they have on a phone.
+      '--font-render-hinting=none',
+    ],
   });
 }
