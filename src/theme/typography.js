@@ -2,6 +2,8 @@ import { getTextDirection, usesLatinScript } from '../constants/languages';
 
 const FONT_FAMILY = 'Atkinson Hyperlegible Next';
 
+const DEFAULT_MAX_FONT_SIZE = 48;
+
 const TEXT_VARIANTS = {
   display: { fontSize: 40, fontWeight: '800' },
   headline: { fontSize: 32, fontWeight: '800' },
@@ -12,8 +14,8 @@ const TEXT_VARIANTS = {
   bodyStrong: { fontSize: 20, fontWeight: '700' },
   secondary: { fontSize: 18, fontWeight: '400' },
   secondaryStrong: { fontSize: 18, fontWeight: '700' },
-  caption: { fontSize: 16, fontWeight: '400' },
-  captionStrong: { fontSize: 16, fontWeight: '700' },
+  caption: { fontSize: 16, fontWeight: '400', maxFontSize: 24 },
+  captionStrong: { fontSize: 16, fontWeight: '700', maxFontSize: 24 },
 };
 
 /** Above this text scale, lines tighten and cards lose their side padding. */
@@ -44,4 +46,14 @@ export function getTextStyle(variant, lang, scale = 1) {
     direction: getTextDirection(lang),
     writingDirection: getTextDirection(lang),
   };
+}
+
+/**
+ * The largest system font scale that a variant follows. Headings and the captions in toolbars grow
+ * less than body text, as the phone's own do, so that their words still fit.
+ */
+export function getMaxFontScale(variant) {
+  const { fontSize, maxFontSize = DEFAULT_MAX_FONT_SIZE } =
+    TEXT_VARIANTS[variant];
+  return maxFontSize / fontSize;
 }

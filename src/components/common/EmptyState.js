@@ -18,9 +18,11 @@ export const EmptyState = ({ icon, title, message }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
   const isCompact = useIsCompact();
+  const { height, fontScale } = useWindowDimensions();
+  // A larger font leaves less room for the emblem.
   const size = Math.min(
     MAX_EMBLEM_SIZE,
-    useWindowDimensions().height * EMBLEM_SHARE_OF_HEIGHT,
+    (height * EMBLEM_SHARE_OF_HEIGHT) / fontScale,
   );
 
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme, useStyles } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Check } from '../../theme/icons';
 import { ICON_SIZE, RADIUS, SPACING, TARGET_SIZE } from '../../theme/metrics';
 import { getCardStyle } from './Card';
@@ -20,6 +21,7 @@ export const RadioCard = ({
 }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
+  const isCompact = useIsCompact();
 
   return (
     <Touchable
@@ -30,7 +32,11 @@ export const RadioCard = ({
       style={[styles.card, isSelected && styles.selectedCard, style]}
     >
       <View style={styles.textGroup}>
-        <ThemedText variant="button" lang={titleLang} style={styles.text}>
+        <ThemedText
+          variant={isCompact ? 'bodyStrong' : 'button'}
+          lang={titleLang}
+          style={styles.text}
+        >
           {title}
         </ThemedText>
         {description && (

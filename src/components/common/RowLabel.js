@@ -13,9 +13,11 @@ export const ROW_STYLE = {
   paddingVertical: SPACING.sm,
 };
 
+const MIN_KEPT_ICON_WIDTH = 260;
+
 /**
- * The icon, title and description of a row. Unless `keepsIcon` is set, a compact screen gives the
- * icon's width to the text.
+ * The icon, title and description of a row. A compact screen gives the icon's width to the text;
+ * with `keepsIcon`, only a large system font does.
  */
 export const RowLabel = ({
   icon,
@@ -27,13 +29,11 @@ export const RowLabel = ({
   descriptionColor,
 }) => {
   const { colors } = useAppTheme();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact(keepsIcon ? MIN_KEPT_ICON_WIDTH : undefined);
 
   return (
     <View style={styles.label}>
-      {icon && (keepsIcon || !isCompact) && (
-        <IconBadge icon={icon} tone={tone} />
-      )}
+      {icon && !isCompact && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.textColumn}>
         <ThemedText
           variant="button"

@@ -1,10 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useAppTheme } from '../../context/ThemeContext';
-import { getTextStyle } from '../../theme/typography';
-
-// Large headings grow less than body text, as the phone's own do, so that their words still fit.
-const MAX_SCALED_FONT_SIZE = 48;
+import { getMaxFontScale, getTextStyle } from '../../theme/typography';
 
 /**
  * `lang` is the text's language if it is not the interface's. `scale` is the reading zoom, which
@@ -26,10 +23,7 @@ export const ThemedText = ({
     <Text
       accessibilityLanguage={lang ?? locale.lang}
       allowFontScaling={scale === undefined}
-      maxFontSizeMultiplier={Math.max(
-        1,
-        MAX_SCALED_FONT_SIZE / textStyle.fontSize,
-      )}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles.text,
         textStyle,
@@ -43,5 +37,5 @@ export const ThemedText = ({
 
 const styles = StyleSheet.create({
   // A word wider than its container breaks instead of overflowing.
-  text: { maxWidth: '100%' },
+  text: { minWidth: 0, maxWidth: '100%' },
 });

@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/common/Icon';
-import { ThemedText } from '../../components/common/ThemedText';
 import { useLocale } from '../../context/LocaleContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useSpokenPrompt } from '../../hooks/useSpokenPrompt';
 import { Check, Hand, Moon, Zap } from '../../theme/icons';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { CameraMessage } from './CameraMessage';
 
 const HINT_ICONS = {
   autoCapture: Zap,
@@ -29,25 +26,11 @@ export const CameraHint = ({ hint, canSuggestTorch }) => {
   useSpokenPrompt(text);
 
   return (
-    <View style={[styles.pill, { backgroundColor }]}>
-      <Icon icon={HINT_ICONS[hint]} color={color} />
-      <ThemedText variant="button" color={color} style={styles.text}>
-        {text}
-      </ThemedText>
-    </View>
+    <CameraMessage
+      icon={HINT_ICONS[hint]}
+      text={text}
+      color={color}
+      backgroundColor={backgroundColor}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    gap: SPACING.sm,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.sheet,
-  },
-  text: { flexShrink: 1 },
-});

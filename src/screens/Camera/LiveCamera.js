@@ -1,15 +1,16 @@
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAppTheme } from '../../context/ThemeContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { Camera, CircleAlert } from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palettes';
 import { CameraHint } from './CameraHint';
+import { CameraMessage } from './CameraMessage';
 import { CameraToolbar } from './CameraToolbar';
 import { FrameGuide } from './FrameGuide';
 import { useLiveCamera } from './useLiveCamera';
@@ -19,6 +20,7 @@ const LANDSCAPE_SHUTTER_WIDTH = 140;
 export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
   const { Preview } = useServices().adapters.camera;
   const { t } = useLocale();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const shutterRef = useScreenReaderFocus();
@@ -50,7 +52,12 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
           <CameraToolbar camera={camera} onBack={onBack} />
           <FrameGuide>
             {errorMessage && (
-              <Notice icon={CircleAlert} tone="error" title={errorMessage} />
+              <CameraMessage
+                icon={CircleAlert}
+                text={errorMessage}
+                color={colors.errorForeground}
+                backgroundColor={colors.errorTint}
+              />
             )}
             {camera.hint && (
               <CameraHint
