@@ -1,27 +1,18 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-function createTaskController() {
-  let controller = null;
-  const abortTask = () => controller?.abort();
-
-  function startTask() {
-    abortTask();
-    controller = new AbortController();
-    return controller.signal;
-  }
-
-  return { abortTask, startTask };
-}
-
 /**
- * `startTask` returns a signal that aborts on `abortTask`, on the next `startTask`, and when the
- * component unmounts or its screen loses focus.
+ * Returns `startTask`, whose signal aborts on the next `startTask`, and when the component unmounts
+ * or its screen loses focus.
  */
 export function useAbortableTask() {
-  const [taskController] = useState(createTaskController);
+  const controllerRef = useRef(null);
 
-  useFocusEffect(useCallback(() => taskController.abortTask, [taskController]));
+  useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
 
-  return taskController;
+  return useCallback(() => {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    return controllerRef.current.signal;
+  }, []);
 }

@@ -31,7 +31,7 @@ export function createCameraGuide({ speechPlayer, onHint }) {
     }
   }
 
-  /** Leaves room for another prompt, after which the previous hint may be given again. */
+  /** Restarts the interval between hints, after which the previous hint may be given again. */
   function postponeHints() {
     lastHint = null;
     lastHintAtMs = Date.now();

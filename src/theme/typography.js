@@ -29,6 +29,10 @@ function getMinLineHeight(lang) {
   return lang === 'ur' ? 1.8 : 1.5;
 }
 
+export function getFontSize(variant) {
+  return TEXT_VARIANTS[variant].fontSize;
+}
+
 /** The font, size, line height and direction of a text variant in the script of `lang`. */
 export function getTextStyle(variant, lang, scale = 1) {
   const { fontSize, fontWeight } = TEXT_VARIANTS[variant];

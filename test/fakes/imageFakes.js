@@ -7,7 +7,7 @@ const FRAME_SIDE = 480;
 const TILE_SIDE = 17;
 
 /** A `LuminanceFrame` of a chequerboard, with hard edges or, if `isBlurred`, smooth ones. */
-export function createLuminanceFrame({ isBlurred = false } = {}) {
+function createLuminanceFrame({ isBlurred = false } = {}) {
   const wave = Array.from({ length: FRAME_SIDE }, (_, offset) => {
     const level = Math.sin(((offset + 0.5) * Math.PI) / TILE_SIDE);
     return isBlurred ? level : Math.sign(level);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/metrics';
 import { KeyboardSafeView } from './KeyboardSafeView';
-import { REPEAT_PRESS_INTERVAL_MS } from './Touchable';
+import { acceptPress } from './pressGuard';
 
 const SUPPORTED_ORIENTATIONS = [
   'portrait',
@@ -27,11 +26,9 @@ export const ModalPanel = ({
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const [openedAtMs] = useState(Date.now);
 
-  // A repeat of the press that opened the panel lands on the scrim.
-  const handleScrimPress = () => {
-    if (Date.now() - openedAtMs >= REPEAT_PRESS_INTERVAL_MS) {
+  const handleScrimPress = event => {
+    if (acceptPress('scrim', event)) {
       onClose();
     }
   };

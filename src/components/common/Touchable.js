@@ -1,10 +1,8 @@
-import { useRef } from 'react';
+import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { TARGET_SIZE } from '../../theme/metrics';
-
-// A tremor turns one press into two.
-export const REPEAT_PRESS_INTERVAL_MS = 500;
+import { acceptPress } from './pressGuard';
 
 /** The base of every control: a role, a label, a minimum size, press feedback and a repeat guard. */
 export const Touchable = ({
@@ -17,15 +15,10 @@ export const Touchable = ({
   ...pressableProps
 }) => {
   const { lang } = useLocale();
-  const lastPressAtMsRef = useRef(-Infinity);
+  const controlId = useId();
 
-  const handlePress = () => {
-    if (
-      allowsRepeat ||
-      Math.abs(Date.now() - lastPressAtMsRef.current) >=
-        REPEAT_PRESS_INTERVAL_MS
-    ) {
-      lastPressAtMsRef.current = Date.now();
+  const handlePress = event => {
+    if (acceptPress(controlId, event, { allowsRepeat })) {
       onPress();
     }
   };

@@ -26,6 +26,9 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
   const shutterRef = useScreenReaderFocus();
   const camera = useLiveCamera(cameraOptions);
   const { isReading } = cameraOptions.photoReader;
+  // "Ready" would contradict an error.
+  const isHintVisible =
+    camera.hint && !(errorMessage && camera.hint === 'sharp');
 
   const insetStyle = {
     paddingTop: insets.top,
@@ -59,7 +62,7 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
                 backgroundColor={colors.errorTint}
               />
             )}
-            {camera.hint && (
+            {isHintVisible && (
               <CameraHint
                 key={camera.hint}
                 hint={camera.hint}

@@ -59,7 +59,7 @@ export function useLiveCamera({
     }
   }
 
-  // While a photo is being picked or read, hints keep their distance from the error that may follow.
+  // While a photo is being picked or read, hints are postponed, since an error may be spoken next.
   const handleFrameQuality = quality =>
     photoReader.isReading || photoReader.isPicking
       ? guide.postponeHints()

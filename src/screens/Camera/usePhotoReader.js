@@ -14,7 +14,7 @@ const CAPTURE_TIMEOUT_MS = 15000;
 export function usePhotoReader({ readId, replacesLastPage }) {
   const { adapters, readSessions, recognitionPipeline } = useServices();
   const navigation = useNavigation();
-  const { startTask } = useAbortableTask();
+  const startTask = useAbortableTask();
   const [{ isReading, error }, setProgress] = useState({
     isReading: false,
     error: null,

@@ -15,7 +15,7 @@ const IncomingShareScreen = ({ navigation, route }) => {
   const { share } = route.params;
   const { readSessions, recognitionPipeline } = useServices();
   const { t } = useLocale();
-  const { startTask } = useAbortableTask();
+  const startTask = useAbortableTask();
   const [error, setError] = useState(null);
   const errorMessage = error && formatReadError(t, error);
 

@@ -1,27 +1,24 @@
-import { useWindowDimensions } from 'react-native';
 import { ThemedText } from '../../components/common/ThemedText';
 import { useLocale } from '../../context/LocaleContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useSetting } from '../../hooks/useSetting';
+import { limitScaleToNumbers } from './limitScaleToNumbers';
 import { PassageButton } from './PassageButton';
 import { PassageText } from './PassageText';
 
-// The window width that one character of the display variant needs at 100%, margins included.
-const DISPLAY_CHARACTER_WIDTH = 30;
-
 export const KeyFact = ({
   fact: { name, label, value, printedText },
+  maxWidth,
   style,
 }) => {
   const { t } = useLocale();
   const { colors } = useAppTheme();
-  const { width } = useWindowDimensions();
   const textScale = useSetting('textScale');
   const note = printedText && t('facts.printedAs', { date: printedText });
-  // An amount that breaks across lines is easy to misread.
-  const isEmphasized =
-    name === 'total' &&
-    value.text.length * DISPLAY_CHARACTER_WIDTH * textScale <= width;
+  const valueVariant = name === 'total' ? 'display' : 'title';
+
+  const getScale = (text, variant) =>
+    limitScaleToNumbers(textScale, { text, variant, maxWidth });
 
   return (
     <PassageButton passages={[label, value]} note={note} style={style}>
@@ -32,12 +29,13 @@ export const KeyFact = ({
       />
       <PassageText
         passage={value}
-        variant={isEmphasized ? 'display' : 'title'}
+        variant={valueVariant}
+        scale={getScale(value.text, valueVariant)}
       />
       {note && (
         <ThemedText
           variant="secondary"
-          scale={textScale}
+          scale={getScale(note, 'secondary')}
           color={colors.foregroundMuted}
         >
           {note}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
@@ -21,6 +22,7 @@ export const KeyFactsCard = ({ row, surfaceStyle }) => {
   const { colors } = useAppTheme();
   const styles = useStyles(buildStyles);
   const textScale = useSetting('textScale');
+  const [contentWidth, setContentWidth] = useState(Infinity);
 
   return (
     <Card style={[styles.card, surfaceStyle]}>
@@ -50,11 +52,17 @@ export const KeyFactsCard = ({ row, surfaceStyle }) => {
           <PassageText passage={row.emptyMessage} variant="body" />
         </PassageButton>
       )}
-      <View style={styles.facts}>
+      <View
+        onLayout={event =>
+          setContentWidth(event.nativeEvent.layout.width || Infinity)
+        }
+        style={styles.facts}
+      >
         {row.facts.map(fact => (
           <KeyFact
             key={fact.name}
             fact={fact}
+            maxWidth={contentWidth}
             style={[
               styles.fact,
               styles.dividedFact,
@@ -88,6 +96,7 @@ const buildStyles = ({ colors, borderWidth }) =>
     },
     fact: {
       flexGrow: 1,
+      alignItems: 'flex-start',
 
       maxWidth: '100%',
       paddingVertical: SPACING.sm,

@@ -3,7 +3,7 @@ import { Touchable } from '../../components/common/Touchable';
 import { useLocale } from '../../context/LocaleContext';
 import { useReadingContext } from './ReadingContext';
 
-/** Plays from the start of `passages`. A screen reader meets them as one element. */
+/** Plays from the start of `passages`. They are one accessibility element. */
 export const PassageButton = ({ passages, note, style, children }) => {
   const { playFromUtterance } = useReadingContext();
   const { t } = useLocale();

@@ -1,5 +1,6 @@
 import { Fragment, useEffect, useRef } from 'react';
 import { Text } from 'react-native';
+import { acceptPress } from '../../components/common/pressGuard';
 import { ThemedText } from '../../components/common/ThemedText';
 import { HighlightedText } from '../../components/HighlightedText';
 import { useAppTheme } from '../../context/ThemeContext';
@@ -12,11 +13,19 @@ import { useReadingContext } from './ReadingContext';
 /**
  * A passage in zoomed print with its spoken word highlighted. It renders again only while it holds
  * the spoken word. With `isBody`, the spoken sentence is tinted and each sentence can be pressed.
+ * `scale` overrides the zoom.
  */
-export const PassageText = ({ passage, variant, color, isBody = false }) => {
+export const PassageText = ({
+  passage,
+  variant,
+  color,
+  scale,
+  isBody = false,
+}) => {
   const { playback, playFromUtterance, wordFollower } = useReadingContext();
   const { colors } = useAppTheme();
-  const textScale = useSetting('textScale');
+  const zoomScale = useSetting('textScale');
+  const textScale = scale ?? zoomScale;
   const spokenState = useObservable(playback, state =>
     passage.utterances.includes(state.utterance) ? state : null,
   );
@@ -47,6 +56,12 @@ export const PassageText = ({ passage, variant, color, isBody = false }) => {
     linesRef.current = nativeEvent.lines;
   };
 
+  const handleSentencePress = (utterance, event) => {
+    if (acceptPress(utterance, event)) {
+      playFromUtterance(utterance);
+    }
+  };
+
   const renderSentence = utterance => {
     const sentence = passage.text.slice(utterance.start, utterance.end);
     const isSpoken = spokenState?.utterance === utterance;
@@ -54,7 +69,9 @@ export const PassageText = ({ passage, variant, color, isBody = false }) => {
       <Text
         // Otherwise each pressable sentence is announced as a link.
         accessibilityRole="none"
-        onPress={isBody ? () => playFromUtterance(utterance) : undefined}
+        onPress={
+          isBody ? event => handleSentencePress(utterance, event) : undefined
+        }
         style={isBody && isSpoken && { backgroundColor: colors.sentenceTint }}
       >
         {isSpoken ? (

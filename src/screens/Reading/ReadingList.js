@@ -50,7 +50,7 @@ export const ReadingList = ({
   const pinchStartScaleRef = useRef(textScale);
 
   useEffect(() => wordFollower.followRows(script.rows), [script, wordFollower]);
-  useLayoutEffect(() => wordFollower.recordZoom(), [textScale, wordFollower]);
+  useLayoutEffect(() => wordFollower.anchorToWord(), [textScale, wordFollower]);
 
   const contextValue = useMemo(() => {
     const playFromUtterance = utterance => {

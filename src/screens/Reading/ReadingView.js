@@ -62,7 +62,7 @@ export const ReadingView = ({ session }) => {
               readId: read.id,
               replacesLastPage: true,
             })
-          : navigation.replace('Camera'),
+          : navigation.navigate('Camera'),
       showPhoto: () => navigation.navigate('Photo', { readId: read.id }),
     }),
     [navigation, pause, read.id, session],

@@ -8,16 +8,17 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAbortableTask } from '../../hooks/useAbortableTask';
 import { useHasVoice } from '../../hooks/useHasVoice';
+import { listCaptureWarnings } from '../../services/reading/captureWarnings';
 import { hasChangedNumbers } from '../../services/translation/numberCheck';
 import { AudioLines, FileText, HeartHandshake } from '../../theme/icons';
 import { TaskProgress } from './TaskProgress';
 
-/** The recipient cannot see the screen, so its warnings of wrong words or numbers go first. */
+/** The recipient cannot see the screen, so its warnings about the text go first. */
 function useTextWithWarnings(read, body) {
   const { t } = useTranslation('translation', { lng: body.lang });
   const isTranslation = body.lang !== read.lang;
   return [
-    read.lowConfidence && t('reading.notices.lowConfidence'),
+    ...listCaptureWarnings(read).map(({ formatText }) => formatText({ t })),
     isTranslation &&
       hasChangedNumbers(read.text, body.text) &&
       t('translate.numbersChanged'),
@@ -31,7 +32,7 @@ function useTextWithWarnings(read, body) {
 export const ShareReadSheet = ({ session, body, onClose }) => {
   const { readSharer } = useServices();
   const { t } = useLocale();
-  const { startTask } = useAbortableTask();
+  const startTask = useAbortableTask();
   const { read } = session.getState();
   const { lang } = body;
   const text = useTextWithWarnings(read, body);

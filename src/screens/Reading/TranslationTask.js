@@ -14,7 +14,7 @@ export const TranslationTask = ({ session, targetLang, onTranslated }) => {
   const { adapters, languagePackManager } = useServices();
   const { t } = useLocale();
   const { showError } = useToast();
-  const { startTask } = useAbortableTask();
+  const startTask = useAbortableTask();
   const [fraction, setFraction] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
 

@@ -11,17 +11,31 @@ import { createWordFollower } from './wordFollower';
 // Lets the screen reader name the focused control before the reading starts.
 const SCREEN_READER_DELAY_MS = 2000;
 
-/** Speech skips ahead to a page that was just added, and to the body after switching languages. */
-function selectOpeningUtterances(script, current, previous) {
-  if (previous && current.lastExtraImagePath !== previous.lastExtraImagePath) {
+function getFactsText(script) {
+  const factsRow = script.rows.find(row => row.type === 'facts');
+  return factsRow?.passages.map(passage => passage.text).join();
+}
+
+/**
+ * Speech skips ahead to a page that was just added, after any key facts that it changed, and to the
+ * body after switching languages. Both arguments are `{script, read, readBeforeLastPage, translation}`.
+ */
+function selectOpeningUtterances(current, previous) {
+  const { script, read, readBeforeLastPage, translation } = current;
+  if (!previous || read.imagePath !== previous.read.imagePath) {
+    return script.utterances;
+  }
+  if (read.extraImagePaths.at(-1) !== previous.read.extraImagePaths.at(-1)) {
     return script.listUtterancesFromParagraph(
-      splitParagraphs(current.textBeforeLastPage).length,
+      splitParagraphs(readBeforeLastPage.text).length,
+      {
+        includesFacts: getFactsText(script) !== getFactsText(previous.script),
+      },
     );
   }
-  if (previous && current.translation !== previous.translation) {
-    return script.listUtterancesFromParagraph(0);
-  }
-  return script.utterances;
+  return translation === previous.translation
+    ? script.utterances
+    : script.listUtterancesFromParagraph(0);
 }
 
 /** Speaks the script when the screen opens and whenever the script changes. */
@@ -48,13 +62,8 @@ export function useReadingPlayback({
       return undefined;
     }
     const { read, readBeforeLastPage } = session.getState();
-    const content = {
-      lastExtraImagePath: read.extraImagePaths.at(-1),
-      textBeforeLastPage: readBeforeLastPage?.text,
-      translation,
-    };
+    const content = { script, read, readBeforeLastPage, translation };
     const utterances = selectOpeningUtterances(
-      script,
       content,
       previousContentRef.current,
     );

@@ -4,7 +4,8 @@ import { useSetting } from '../../hooks/useSetting';
 /** `translation` is `{text, lang}` while the read's saved translation is shown, else null. */
 export function useTranslationToggle({ translatedText, translatedLang }) {
   const listenLang = useSetting('listenLang');
-  const [isTranslationShown, setIsTranslationShown] = useState(false);
+  // Null until the first toggle.
+  const [isTranslationShown, setIsTranslationShown] = useState(null);
 
   const translation = useMemo(
     () =>
@@ -15,7 +16,10 @@ export function useTranslationToggle({ translatedText, translatedLang }) {
   );
 
   return {
-    hasUsableTranslation: translatedLang === listenLang,
+    // Another language is asked for once each time that the read is opened.
+    hasUsableTranslation:
+      translatedLang === listenLang ||
+      (translatedLang !== null && isTranslationShown !== null),
     setIsTranslationShown,
     translation,
   };

@@ -7,7 +7,7 @@ const USER_SCROLL_YIELD_MS = 4000;
 const SCROLL_ANIMATION_MS = 1000;
 // Lifting a finger after a drag or a pinch is not a press.
 const PRESS_GUARD_MS = 300;
-// A line that reaches below the first share of the viewport is scrolled up to the second.
+// Fractions of the viewport's height. A line below the lowest position is scrolled to the target.
 const LOWEST_LINE_POSITION = 0.85;
 const TARGET_LINE_POSITION = 0.2;
 
@@ -21,7 +21,8 @@ export function createWordFollower({ playback, isMotionReduced }) {
   let lastRequestedScrollAtMs = -Infinity;
   let lastUserScrollAtMs = -Infinity;
   let lastGestureAtMs = -Infinity;
-  let isZoomPending = false;
+  // Set from a zoom or a rotation until the user scrolls: the list lays out in several passes.
+  let isAnchoredToWord = false;
 
   function scrollToOffset(offset, animated) {
     lastRequestedScrollAtMs = Date.now();
@@ -75,7 +76,10 @@ export function createWordFollower({ playback, isMotionReduced }) {
   /** A mounted passage calls this after it has rendered a new word. */
   function followWord() {
     const isYielding = Date.now() - lastUserScrollAtMs < USER_SCROLL_YIELD_MS;
-    if (playback.getState().status === 'playing' && !isYielding) {
+    if (
+      isAnchoredToWord ||
+      (playback.getState().status === 'playing' && !isYielding)
+    ) {
       revealSpokenWord();
     }
   }
@@ -106,20 +110,34 @@ export function createWordFollower({ playback, isMotionReduced }) {
     lastGestureAtMs = Date.now();
   }
 
+  /** Keeps the spoken word in view, also while paused, through the layout that follows. */
+  function anchorToWord() {
+    isAnchoredToWord = true;
+    lastRequestedScrollAtMs = Date.now();
+    stopYielding();
+  }
+
+  function recordUserScroll() {
+    isAnchoredToWord = false;
+    lastUserScrollAtMs = Date.now();
+  }
+
   function handleDrag() {
     recordGesture();
-    lastUserScrollAtMs = Date.now();
+    recordUserScroll();
   }
 
   const listHandlers = {
     onLayout({ nativeEvent }) {
       viewport.height = nativeEvent.layout.height;
+      anchorToWord();
+      revealSpokenWord();
     },
     onScroll({ nativeEvent }) {
       viewport.offset = nativeEvent.contentOffset.y;
       // A screen reader scrolls without dragging.
       if (Date.now() - lastRequestedScrollAtMs > SCROLL_ANIMATION_MS) {
-        lastUserScrollAtMs = Date.now();
+        recordUserScroll();
       }
     },
     onScrollBeginDrag: handleDrag,
@@ -127,25 +145,20 @@ export function createWordFollower({ playback, isMotionReduced }) {
     onScrollToIndexFailed: ({ index, averageItemLength }) =>
       scrollToOffset(index * averageItemLength, false),
     onContentSizeChange() {
-      if (isZoomPending) {
-        isZoomPending = false;
+      if (isAnchoredToWord) {
         revealSpokenWord();
       }
     },
   };
 
   return {
+    anchorToWord,
     followRows,
     followWord,
     isGestureRecent: () => Date.now() - lastGestureAtMs < PRESS_GUARD_MS,
     listHandlers,
     listRef,
     recordGesture,
-    /** Keeps the spoken word in view through the layout that follows a change of text size. */
-    recordZoom() {
-      isZoomPending = true;
-      lastRequestedScrollAtMs = Date.now();
-    },
     registerPassage,
     stopYielding,
   };

@@ -1,5 +1,6 @@
 import { splitParagraphs } from '../../utils/text';
 import { hasChangedNumbers } from '../translation/numberCheck';
+import { listCaptureWarnings } from './captureWarnings';
 import { createFactPassages } from './factPassages';
 import { createMessageFactory, splitIntoPassages } from './passages';
 
@@ -22,22 +23,9 @@ function createNoticeRow(name, passage, { isWarning }) {
 }
 
 function createCaptureNoticeRows(read, createMessage) {
-  const messages = {
-    lowConfidence:
-      read.lowConfidence && (({ t }) => t('reading.notices.lowConfidence')),
-    cutOff:
-      read.cutOffEdges.length > 0 &&
-      (({ t }) =>
-        read.cutOffEdges
-          .map(edge => t(`reading.notices.cutOff.${edge}`))
-          .join(' ')),
-    truncated: read.isTruncated && (({ t }) => t('reading.notices.truncated')),
-  };
-  return Object.entries(messages)
-    .filter(([, formatText]) => formatText)
-    .map(([name, formatText]) =>
-      createNoticeRow(name, createMessage(formatText), { isWarning: true }),
-    );
+  return listCaptureWarnings(read).map(({ name, formatText }) =>
+    createNoticeRow(name, createMessage(formatText), { isWarning: true }),
+  );
 }
 
 function createMissingVoiceRow(lang, createMessage) {
@@ -157,15 +145,23 @@ export function buildReadingScript({
       .flatMap(passage => passage.utterances)
       .filter(utterance => hasVoice(utterance.lang));
 
+  /** The warnings, optionally the key facts, then the body from the paragraph at `startIndex`. */
+  function listUtterancesFromParagraph(
+    startIndex,
+    { includesFacts = false } = {},
+  ) {
+    const isSpokenWhole = row =>
+      row.type === 'text' ? row.paragraphIndex >= startIndex : includesFacts;
+    return listSpeakableUtterances(
+      rows.flatMap(row =>
+        isSpokenWhole(row) ? row.passages : row.warnings ?? [],
+      ),
+    );
+  }
+
   return {
     rows,
     utterances: listSpeakableUtterances(rows.flatMap(row => row.passages)),
-    /** The warnings, then the body from the paragraph at `startIndex`. */
-    listUtterancesFromParagraph: startIndex =>
-      listSpeakableUtterances(
-        rows.flatMap(row =>
-          row.paragraphIndex >= startIndex ? row.passages : row.warnings ?? [],
-        ),
-      ),
+    listUtterancesFromParagraph,
   };
 }

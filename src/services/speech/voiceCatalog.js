@@ -15,7 +15,7 @@ export function createVoiceCatalog({
     try {
       setState({ status: 'ready', voices: await speechEngine.listVoices() });
     } catch (error) {
-      // After a passing failure, the voices that were listed before still work.
+      // After a transient failure, the voices that were listed before still work.
       setState(
         error.code === 'NO_ENGINE'
           ? { status: 'noEngine', voices: [] }

@@ -14,10 +14,10 @@ import { applyTimeout } from '../../utils/promises';
  */
 
 export const RECOGNITION_PACK_SIZE_MB = 4;
-export const TRANSLATION_PACK_SIZE_MB = 30;
+const TRANSLATION_PACK_SIZE_MB = 30;
 
 // ML Kit translates through English, whose model is built in.
-export const DOWNLOADABLE_LANGS = ALL_LANGS.filter(lang => lang !== 'en');
+const DOWNLOADABLE_LANGS = ALL_LANGS.filter(lang => lang !== 'en');
 
 const DOWNLOAD_TIMEOUT_MS = 10 * 60 * 1000;
 

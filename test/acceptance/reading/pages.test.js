@@ -60,6 +60,14 @@ describe('key facts', () => {
     expect(screen.getByLabelText('Pay by, 25 March 2027')).toBeOnTheScreen();
   });
 
+  test('facts that a page changed are spoken before that page', async () => {
+    const phone = await openPaper([FIRST_PAGE]);
+
+    await addPage(phone, BILL);
+
+    expect(getActiveSpeech(phone)).toBe('Amount to pay');
+  });
+
   test('an amount on which the pages disagree is omitted', async () => {
     const phone = await openPaper(BILL);
 
