@@ -7,7 +7,7 @@ const LIGATURE_CHARACTERS = /[ßœæ]/g;
 const ZERO_CODES = [0x660, 0x6f0, 0x966, 0x9e6, 0xae6, 0xbe6, 0xc66, 0xce6];
 
 /** The non-ASCII digits of every supported script, for use inside a character class. */
-export const NATIVE_DIGIT_RANGES = ZERO_CODES.map(
+const NATIVE_DIGIT_RANGES = ZERO_CODES.map(
   code => `${String.fromCharCode(code)}-${String.fromCharCode(code + 9)}`,
 ).join('');
 

@@ -12,7 +12,7 @@
  */
 
 export const MIN_SHARPNESS = 0.092;
-export const MIN_BRIGHTNESS = 64;
+const MIN_BRIGHTNESS = 64;
 
 const SAMPLE_STEP_PX = 12;
 const SAMPLE_MARGIN_PX = 3;
