@@ -44,6 +44,9 @@ export const de = {
     total: `Summe, gesamt, insgesamt, Gesamtpreis, Gesamtkosten`,
     balance: `Saldo, Rest, offen`,
     amountWord: `Betrag, brutto`,
+    billSubject: `
+      aktuell, aktuelle, aktueller, Monat, Zeitraum, Strom, Wasser, Telefon, Mobilfunk, Miete,
+      Beitrag, Bestellung`,
     subtotal: `Zwischensumme`,
     notTotal: `
       Übertrag, netto, Nettobetrag, ohne, exkl, zzgl, Mindestbetrag, Verbrauch, Menge, Anzahl,
@@ -90,7 +93,9 @@ export const de = {
     numberWord: `Nummer`,
     bankDetail: `Bankverbindung, BLZ, Sparkasse`,
     filler: `
-      der, die, das, den, dem, Ihr, Ihre, ist, beträgt, von, in Höhe von, noch, Datum, Rechnung`,
+      der, die, das, den, dem, Ihr, Ihre, ist, beträgt, von, in Höhe von, noch, Datum, Rechnung,
+      beläuft sich auf, wird, bitte, Sie, wir, für, Ihrer, Ihren, dieser, diesen, jetzt, sofort,
+      vielen Dank`,
   },
   medicine: {
     form: `

@@ -66,6 +66,10 @@ export const en = {
       nett, gross amount, amount billed, your bill is, net total, your bill of`,
     balance: `balance, bal`,
     amountWord: `amount, amt, charges, sum`,
+    billSubject: `
+      current, period, month, quarter, statement, electricity, electric, gas, energy, water,
+      sewer, phone, mobile, broadband, internet, rent, premium, service, services, goods, gross,
+      purchase, sale, cost, fare`,
     subtotal: `subtotal, sub ttl`,
     notTotal: `
       excl, excluding, exclusive, ex, qty, quantity, number of, usage, consumption, used, weight,
@@ -133,7 +137,9 @@ export const en = {
       payment to, payable to`,
     filler: `
       the, your, is, are, of, in, for, this, now, net, new, bill, invoice, sales, price, order,
-      date, only, please, nil, none, zero`,
+      date, only, please, nil, none, zero, you, will, today, currently, immediately, comes to,
+      amounts to, stands at, you need, you have, note that, remind you that, a reminder that,
+      our records show, thank you, thanks, kindly, ready, generated, has been generated`,
   },
   medicine: {
     form: `

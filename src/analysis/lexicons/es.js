@@ -48,6 +48,9 @@ export const es = {
     total: `total`,
     balance: `saldo, pendiente, resto`,
     amountWord: `importe, monto, valor, suma`,
+    billSubject: `
+      actual, periodo, luz, electricidad, energía, gas, agua, teléfono, móvil, alquiler, renta,
+      servicio, servicios, compra, venta, facturado`,
     notTotal: `
       base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro, límite de crédito,
       disponible, intereses, propina, cuota, estimado`,
@@ -98,7 +101,10 @@ export const es = {
     bankDetail: `
       banco, bancaria, CLABE, CBU, transferencia, depósito, cuenta corriente, cuenta de cargo,
       beneficiario`,
-    filler: `de, del, el, la, su, tu, es, en, fecha, factura, recibo, neto, mes`,
+    filler: `
+      de, del, el, la, su, tu, es, en, fecha, factura, recibo, neto, mes, asciende a, será, se,
+      este, esta, hoy, usted, le informamos que, le informamos de que, le recordamos que, gracias,
+      por favor, ya está disponible`,
   },
   medicine: {
     form: `

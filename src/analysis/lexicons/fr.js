@@ -42,6 +42,9 @@ export const fr = {
     total: `total, TTC`,
     balance: `solde, reste`,
     amountWord: `montant, somme`,
+    billSubject: `
+      période, mois, électricité, énergie, gaz, eau, téléphone, loyer, cotisation, abonnement,
+      commande, achats`,
     subtotal: `sous-total`,
     notTotal: `
       HT, HTVA, hors, minimum, minimal, brut, consommation, quantité, qté, nombre, économies,
@@ -86,7 +89,10 @@ export const fr = {
       n° de contrat, n° contrat, numéro de contrat, référence contrat, n° d'abonnement`,
     numberWord: `numéro, n°, référence, réf, identifiant`,
     bankDetail: `banque, bancaire, bancaires, RIB, guichet, virement, bénéficiaire`,
-    filler: `de, du, le, la, votre, est, en, facture, à, d', l', date d'`,
+    filler: `
+      de, du, le, la, votre, est, en, facture, à, d', l', date d', s'élève à, sera, ce, cette,
+      vous, il vous, nous vous informons que, nous vous rappelons que, merci, veuillez,
+      est disponible`,
   },
   medicine: {
     form: `

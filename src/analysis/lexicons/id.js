@@ -30,6 +30,8 @@ export const id = {
     total: `jumlah, jml, total belanja, total harga`,
     balance: `sisa, saldo`,
     amountWord: `tagihan, nominal, sebesar`,
+    billSubject: `
+      periode, listrik, air, telepon, sewa, iuran, premi, layanan, pesanan, penjualan, transaksi`,
     subtotal: `subjumlah`,
     notTotal: `
       minimal, pemakaian, sebelum pajak, sebelum PPN, belum termasuk, DPP, hemat, batas kredit,
@@ -67,7 +69,9 @@ export const id = {
       nomor polis, nomor internet`,
     numberWord: `nomor, nomer, kode`,
     bankDetail: `atas nama, virtual`,
-    filler: `yang, Anda, tanggal, tgl, adalah, ini, bulan, baru`,
+    filler: `
+      yang, Anda, tanggal, tgl, adalah, ini, bulan, baru, untuk, akan, yaitu, senilai, saat ini,
+      mohon, harap, segera, silakan, terima kasih`,
   },
   medicine: {
     form: `

@@ -43,6 +43,9 @@ export const pt = {
     total: `total, valor cobrado`,
     balance: `saldo, restante`,
     amountWord: `valor, montante, importância`,
+    billSubject: `
+      atual, período, luz, energia, gás, água, telefone, celular, aluguel, renda, condomínio,
+      mensalidade, serviço, serviços, compra, boleto`,
     notTotal: `
       sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela, parcelas,
       parcelado, parcelamento, financiado, encargos, aproximado, gorjeta`,
@@ -83,7 +86,10 @@ export const pt = {
     bankDetail: `
       banco, agência, ag, NIB, conta corrente, transferência, depósito, beneficiário, favorecido,
       cedente`,
-    filler: `de, do, da, o, a, é, sua, seu, para, data, fatura, líquido, mês`,
+    filler: `
+      de, do, da, o, a, é, sua, seu, para, data, fatura, líquido, mês, será, este, esta, deste,
+      desta, hoje, ficou em, informamos que, lembramos que, obrigado, por favor,
+      já está disponível`,
   },
   medicine: {
     form: `

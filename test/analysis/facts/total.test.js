@@ -205,7 +205,7 @@ describe('currency', () => {
     ['Total 5.00', 'US', null],
     ['Total 5 Canadian dollars', 'US', 'CAD'],
     ['Total due J$5.00', 'US', null],
-    ['Total 5 pesos cubanos', 'MX', null],
+    ['Tea 5 pesos cubanos\nTotal 5.00', 'MX', null],
     ['Tea Rs 5\nCake €2\nTotal 5.00', 'IN', null],
   ])('reads %j in region %s as %s', (text, region, expected) => {
     expect(extractBillFacts(text, { region })).toMatchObject({

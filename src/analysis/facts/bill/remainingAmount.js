@@ -7,12 +7,8 @@ import {
   isUnknownWord,
 } from '../parsing/terms';
 import { hasCashPayment } from './tillReceipt';
-import {
-  dropInclusions,
-  EXCLUDING_TAGS,
-  RANKS,
-  TOTAL_KEYWORD_TAGS,
-} from './totalCandidates';
+import { EXCLUDING_TAGS, RANKS } from './totalCandidates';
+import { dropInclusions, TOTAL_KEYWORD_TAGS } from './totalGrammar';
 
 const MAX_ADJUSTMENT_ROW_COUNT = 4;
 

@@ -6,7 +6,7 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import { dropInclusions } from './totalCandidates';
+import { dropInclusions } from './totalGrammar';
 
 /**
  * A row that ends in an amount.

@@ -13,17 +13,17 @@ function getCents(candidate) {
   return candidate.amount?.cents ?? null;
 }
 
-/** A label without a value counts only as an amount due, so that no lesser total replaces it. */
+/** A label that states no amount counts only as an amount due, so that no lesser total replaces it. */
 function selectBestRanked(candidates) {
   const eligibleCandidates = candidates.filter(
-    ({ amount, rank }) => amount || rank >= RANKS.debt,
+    ({ isStated, rank }) => isStated || rank >= RANKS.debt,
   );
   const bestRank = eligibleCandidates.reduce(
     (rank, candidate) => Math.max(rank, candidate.rank),
     RANKS.weak,
   );
   return eligibleCandidates.filter(
-    ({ amount, rank }) => amount && rank === bestRank,
+    ({ isStated, rank }) => isStated && rank === bestRank,
   );
 }
 

@@ -11,11 +11,17 @@ import {
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
+import {
+  dropInclusions,
+  statesAmount,
+  TOTAL_KEYWORD_TAGS,
+} from './totalGrammar';
 
 /**
  * @typedef {object} TotalCandidate
  * @property {import('../parsing/fields').Field} field
  * @property {import('../parsing/amounts').Amount} [amount] Absent if the label has no value.
+ * @property {boolean} isStated Whether the wording gives `amount` as the label's own.
  * @property {number} rank
  * @property {boolean} isAmountDue
  * @property {boolean} isQualified Whether a word, a date or a heading may limit what it covers.
@@ -45,14 +51,6 @@ export const EXCLUDING_TAGS = [
   'early',
 ];
 
-export const TOTAL_KEYWORD_TAGS = [
-  'amountDue',
-  'debt',
-  'grandTotal',
-  'total',
-  'balance',
-  'amountWord',
-];
 const DATE_PART_TAGS = ['monthName', 'deadline', 'onDate', 'amount', 'digits'];
 const MAX_COLUMN_COUNT = 6;
 
@@ -66,12 +64,6 @@ function isAmountValue(term, { terms }) {
     isMoney(term) ||
     (isFinalInteger && !hasAnyTag(terms[terms.length - 2], DATE_PART_TAGS))
   );
-}
-
-/** Drops what follows "including": the tax in "Total including tax" does not change the label. */
-export function dropInclusions(terms) {
-  const index = terms.findIndex(term => hasTag(term, 'including'));
-  return index === -1 ? terms : terms.slice(0, index);
 }
 
 function isExcluded(field, label) {
@@ -129,8 +121,12 @@ function selectAmount(amounts, label) {
     : largest;
 }
 
+function mayNamePart(label) {
+  return label.some(isUnknownWord) || includesTag(label, 'billSubject');
+}
+
 function getRank(field, label, amounts) {
-  if (label.some(isUnknownWord) || amounts.length > 1) {
+  if (mayNamePart(label) || amounts.length > 1) {
     return RANKS.weak;
   }
   const tag = ['amountDue', 'debt', 'grandTotal'].find(name =>
@@ -180,10 +176,11 @@ function createCandidate(field, page) {
   return {
     field,
     amount: selectAmount(amounts, label),
+    isStated: statesAmount(field, page),
     rank: getRank(field, label, amounts),
     isAmountDue: includesTag(label, 'amountDue', 'debt'),
     isQualified:
-      label.some(isUnknownWord) ||
+      mayNamePart(label) ||
       includesTag(label, 'date') ||
       includesTag(adjoining.above, 'late', 'otherPeriod'),
   };

@@ -144,7 +144,12 @@ function skipTrailingCurrencies(terms, numberEnd, { hasPrefix, hasDecimals }) {
     hasTag(terms[suffixEnd], 'digits') &&
     terms[numberEnd].gap !== '' &&
     (hasPrefix || !(hasDecimals || mayPrecedeCents));
-  return startsNextAmount ? numberEnd : suffixEnd;
+  // "Rs 90 (Rupees Ninety Only)".
+  const startsWords =
+    hasPrefix &&
+    isUnknownWord(terms[suffixEnd]) &&
+    terms[numberEnd].gap.includes('(');
+  return startsNextAmount || startsWords ? numberEnd : suffixEnd;
 }
 
 /** An unknown word can name another country's currency: "J$100", "100 pesos cubanos". */

@@ -27,6 +27,7 @@ const LETTER_O_BY_DIGIT = /\d[.,]?o|o[.,]?\d/i;
 const DIGITS_AND_LETTER_O = /\b[\do][\do.,]*\b|\d[\do]*(?=m[gl]\b)/gi;
 const MAX_NUMBER_LENGTH = 40;
 const SENTENCE_END = /[!?।]/;
+const QUESTION_END = /^[ )!]?\?/;
 const SINGLE_PERIOD = /^\)?\.\s[^.:]*$/;
 const FRACTIONS = { '½': 0.5, '¼': 0.25, '¾': 0.75 };
 
@@ -56,6 +57,11 @@ export function normalizeNumbers(text) {
 
 export function startsInLowerCase(text) {
   return text[0] !== text[0].toUpperCase();
+}
+
+/** Whether a question mark follows the term that ends at `offset`. */
+export function isQuestionEnd(source, offset) {
+  return QUESTION_END.test(source.slice(offset, offset + 2));
 }
 
 function isAbbreviation(token, rules) {
