@@ -7,6 +7,18 @@ import { READING_ACTION_STATES } from './readingActions';
 import { SETTINGS_STATES } from './settings';
 import { SETUP_STATES } from './setup';
 
+/** Each group has its own test file, so that the groups run in parallel. */
+export const STATE_GROUPS = {
+  home: {
+    ...LAUNCH_STATES,
+    ...CAMERA_STATES,
+    ...HISTORY_STATES,
+    ...FAMILY_STATES,
+  },
+  reading: { ...READING_STATES, ...READING_ACTION_STATES },
+  settings: { ...SETUP_STATES, ...SETTINGS_STATES },
+};
+
 /**
  * Every screen and state by name, for both the screenshots and the tests. A state has the
  * `LaunchOptions` of `host/createHostPhone`, and:
@@ -16,16 +28,7 @@ import { SETUP_STATES } from './setup';
  * @property {string} expectedKey The catalogue key of a message that shows the state was reached.
  * @property {boolean} [isMultilingual] Whether it is also checked and captured in `SAMPLE_LANGS`.
  */
-export const STATES = {
-  ...SETUP_STATES,
-  ...LAUNCH_STATES,
-  ...CAMERA_STATES,
-  ...READING_STATES,
-  ...READING_ACTION_STATES,
-  ...HISTORY_STATES,
-  ...FAMILY_STATES,
-  ...SETTINGS_STATES,
-};
+export const STATES = Object.assign({}, ...Object.values(STATE_GROUPS));
 
 /** Long compounds, tall marks, the widest words, and right-to-left text. */
 export const SAMPLE_LANGS = ['de', 'hi', 'ta', 'ur'];
