@@ -71,6 +71,10 @@ export const de = {
       zu Ihren Gunsten`,
     creditNotice: `Gutschrift Nr, Gutschriftsnummer, Stornorechnung, nichts zu zahlen`,
     paidNotice: `dankend erhalten, bezahlte Rechnung, vollständig bezahlt, bereits beglichen`,
+    closedStatus: `bezahlt, beglichen, storniert, Storno, ungültig, wurde bezahlt, wurde storniert`,
+    noPaymentNotice: `
+      keine Rechnung, keine Zahlungsaufforderung, nicht überweisen, nicht bezahlen, nicht zahlen,
+      Kostenvoranschlag`,
     bankStatement: `Kontoauszug, Kontostand, Gehaltsabrechnung`,
     dueDate: `
       fällig, faellig, Fälligkeit, Faelligkeit, Fälligkeitsdatum, Fälligkeitstag, Zahlungsziel,

@@ -88,9 +88,9 @@ export const en = {
       VAT inclusive, tax incl, tax included, tax inclusive`,
     deduction: `
       paid, payments, received, less, deposit, advance, discount, disc, rebate, coupon, voucher,
-      subsidy, insurance payment`,
+      subsidy, insurance payment, has been paid`,
     rounding: `rounding, round off, rounded off, round, rnd, adj, adjustment`,
-    tender: `cash, tendered, tender, collected`,
+    tender: `cash, tendered, tender, collected, do not pay cash, do not pay in cash`,
     card: `card, credit card, debit card, Visa, Mastercard, Amex, debit`,
     change: `change, change due, changed`,
     late: `after, late, penalty, surcharge, LPSC, LPS, DPC`,
@@ -103,6 +103,12 @@ export const en = {
       no payment required, no payment is required, you are in credit, you're in credit,
       account is in credit`,
     paidNotice: `paid in full, paid with thanks, fully paid, status paid, invoice paid`,
+    closedStatus: `
+      paid, has been paid, settled, cancelled, canceled, has been cancelled, has been canceled,
+      void, voided, refunded, waived, written off, superseded`,
+    noPaymentNotice: `
+      not a bill, not an invoice, not a request for payment, do not pay, don't pay,
+      do not send payment, no need to pay, for information only, pro forma, quotation`,
     bankStatement: `
       bank statement, withdrawals, paid out, money in, money out, savings account,
       checking account statement, current account statement, payslip, total deposits`,
@@ -120,8 +126,9 @@ export const en = {
     deadline: `by, before, on or before, no later than, not later than, until, if paid by`,
     onDate: `on, on or after, on or around, on or about, on or just after, scheduled for`,
     otherDate: `
-      as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection, was,
-      service is due, delivery, not, paid, received, offer, win, prize, valid`,
+      as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection,
+      was, service is due, delivery, not, paid, received, offer, win, prize, valid, has been paid,
+      date paid, paid date`,
     customerNumber: `
       CA no, CA number, K no, BP no, customer account, consumer account, contract account,
       your account number, your account no, billing account`,

@@ -73,6 +73,12 @@ export const es = {
     creditNotice: `
       nota de crédito, factura de abono, nada que pagar, no tiene que pagar, no debe pagar`,
     paidNotice: `factura pagada, estado pagado, estado pagada`,
+    closedStatus: `
+      pagado, pagada, cobrado, cobrada, cancelado, cancelada, anulado, anulada, ha sido pagada,
+      ha sido anulada`,
+    noPaymentNotice: `
+      no es una factura, no es un recibo, no pagar, no pague, solo informativo, presupuesto,
+      cotización`,
     bankStatement: `
       extracto bancario, extracto de cuenta, cuenta de ahorro, cuenta de ahorros, retiros, nómina`,
     dueDate: `
@@ -81,7 +87,7 @@ export const es = {
       fecha máxima de pago, pago oportuno, último día de pago, pagar antes de, páguese antes de,
       pague hasta`,
     paymentTerms: `condiciones de pago, plazo de pago`,
-    payVerb: `pagar, pague, pago, abonar, abone, ingrese`,
+    payVerb: `pagar, pague, pago, abonar, abone, ingrese, fecha de pago`,
     debitVerb: `
       cargará, cargado, cargada, cargaremos, cobrará, cobraremos, debitará, adeudará,
       débito automático`,

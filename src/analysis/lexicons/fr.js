@@ -68,6 +68,10 @@ export const fr = {
     credit: `en votre faveur, solde créditeur, trop-perçu, à rembourser, à vous rembourser, avoir`,
     creditNotice: `facture d'avoir, avoir n°, note de crédit, rien à payer, rien à régler`,
     paidNotice: `facture acquittée, facture payée, facture réglée`,
+    closedStatus: `
+      payé, payée, réglé, réglée, acquitté, acquittée, soldée, annulé, annulée, a été réglée,
+      a été annulée`,
+    noPaymentNotice: `pas une facture, ne pas payer, ne payez pas, ne pas régler, devis`,
     bankStatement: `
       relevé bancaire, relevé de compte, extrait de compte, retraits, bulletin de paie`,
     dueDate: `

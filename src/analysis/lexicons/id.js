@@ -40,7 +40,8 @@ export const id = {
     otherPeriod: `sebelumnya, lalu, berikutnya, tunggakan`,
     tax: `pajak, PPN, PPJ, PBJT, PB1`,
     including: `termasuk, setelah pajak, setelah diskon`,
-    deduction: `dibayar, diterima, uang muka, DP, diskon, potongan, subsidi`,
+    deduction: `
+      dibayar, diterima, uang muka, DP, diskon, potongan, subsidi, sudah dibayar, telah dibayar`,
     rounding: `pembulatan`,
     tender: `tunai`,
     card: `kartu, kartu kredit, debet, QRIS`,
@@ -50,6 +51,8 @@ export const id = {
     credit: `lebih bayar, kelebihan bayar, kelebihan pembayaran, saldo kredit, pengembalian dana`,
     creditNotice: `nota kredit, tidak ada tagihan, tidak perlu membayar, tidak perlu dibayar`,
     paidNotice: `sudah lunas, telah lunas, status lunas`,
+    closedStatus: `lunas, sudah dibayar, telah dibayar, batal, dibatalkan, telah dibatalkan`,
+    noPaymentNotice: `bukan tagihan, jangan dibayar, jangan bayar, penawaran harga`,
     bankStatement: `rekening koran, mutasi rekening, saldo awal, tabungan, slip gaji`,
     dueDate: `
       jatuh tempo, jth tempo, batas pembayaran, batas bayar, batas akhir, batas waktu, bayar sebelum`,

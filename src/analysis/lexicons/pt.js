@@ -64,6 +64,12 @@ export const pt = {
     credit: `a seu favor, saldo credor, a receber, a devolver, a restituir, a creditar, reembolso`,
     creditNotice: `nota de crédito, nada a pagar, não há valor a pagar, não é necessário pagar`,
     paidNotice: `fatura paga, conta paga, fatura quitada`,
+    closedStatus: `
+      pago, quitado, quitada, liquidado, liquidada, cancelado, cancelada, anulado, anulada,
+      foi paga, foi cancelada`,
+    noPaymentNotice: `
+      não é uma fatura, não é um boleto, não é uma cobrança, não pagar, não pague,
+      simples conferência, orçamento`,
     bankStatement: `extrato bancário, extrato de conta, extrato da conta, poupança, holerite`,
     dueDate: `
       vencimento, vence, venc, vencto, vcto, data limite, limite de pagamento, pagar até, pague até,

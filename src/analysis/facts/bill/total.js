@@ -1,8 +1,8 @@
 import { formatCents, isMoney } from '../parsing/amounts';
 import { findFields, getRowTerms } from '../parsing/fields';
 import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
-import { startsInLowerCase } from '../parsing/tokens';
 import { findCurrency } from './currency';
+import { hasNoPaymentNotice, hasPaidStamp, isClosed } from './paymentStatus';
 import { findRemainingCents } from './remainingAmount';
 import { findPaidAmount } from './tillReceipt';
 import { findTotalCandidates, RANKS } from './totalCandidates';
@@ -115,16 +115,6 @@ function isCredit(page, best) {
   );
 }
 
-/** Matches "PAID IN FULL" on a line of its own, but not "unless paid in full". */
-function hasPaidStamp(page) {
-  return page.lines.some(
-    ({ terms, start }) =>
-      terms.length === 1 &&
-      hasTag(terms[0], 'paidNotice') &&
-      !startsInLowerCase(page.source[start]),
-  );
-}
-
 function findLabelledTotal(page, best, candidates) {
   const selected = selectLargest(best);
   const cents =
@@ -138,7 +128,7 @@ function findLabelledTotal(page, best, candidates) {
   return {
     total: formatCents(cents),
     currency: findCurrency(value, [...before, ...between], page),
-    isAmountDue: selected.isAmountDue && !includesTag(page.terms, 'paidNotice'),
+    isAmountDue: selected.isAmountDue && !hasNoPaymentNotice(page),
   };
 }
 
@@ -168,7 +158,10 @@ export function findTotal(page) {
   if (hasPaidStamp(page) && findings.total !== formatCents(0)) {
     return { total: null, dueDate: null };
   }
-  return best.every(isLegible)
+  const result = best.every(isLegible)
     ? reconcileWithPayment(page, best, findings)
     : findings;
+  return isClosed(page)
+    ? { ...result, isAmountDue: false, dueDate: null }
+    : result;
 }

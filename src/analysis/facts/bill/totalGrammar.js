@@ -2,14 +2,19 @@
  * The wording in which a label states its own amount. Any other wording may state a change, a
  * limit, a share or an example, so this module lists what is accepted and rejects the rest.
  */
-import { getLast, groupRuns } from '../../collections';
+import { getLast } from '../../collections';
 import {
   hasAnyTag,
   hasTag,
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import { isQuestionEnd, NO_TAGS, startsInLowerCase } from '../parsing/tokens';
+import {
+  isQuestionEnd,
+  NO_TAGS,
+  splitClauses,
+  startsInLowerCase,
+} from '../parsing/tokens';
 
 export const TOTAL_KEYWORD_TAGS = [
   'amountDue',
@@ -49,7 +54,6 @@ const CONTINUATION_TAGS = [
   'numberLink',
 ];
 const NUMBER_TAGS = ['amount', 'digits', 'quantity'];
-const PHRASE_BREAK = /[,;:]| - /;
 
 /** Drops what follows "including": the tax in "Total including tax" does not change the label. */
 export function dropInclusions(terms) {
@@ -62,9 +66,7 @@ export function dropInclusions(terms) {
  * word may change the label: "Suppose the total is", "Your typical bill is".
  */
 function isPlainPrefix({ context, keyword }, { source }) {
-  const [first, second] = getLast(
-    groupRuns([...context, keyword], (_, term) => !PHRASE_BREAK.test(term.gap)),
-  );
+  const [first, second] = getLast(splitClauses([...context, keyword]));
   // Any word can start a phrase with a capital, so that one is a name only in "Acme Water".
   const hasUnknownStart =
     isUnknownWord(first) && !hasTag(second, 'billSubject');

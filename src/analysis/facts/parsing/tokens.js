@@ -1,4 +1,4 @@
-import { getLast } from '../../collections';
+import { getLast, groupRuns } from '../../collections';
 import { foldDigits } from '../../foldText';
 import { foldPhrase, getSentenceRules } from '../../lexicons/index';
 
@@ -28,6 +28,7 @@ const DIGITS_AND_LETTER_O = /\b[\do][\do.,]*\b|\d[\do]*(?=m[gl]\b)/gi;
 const MAX_NUMBER_LENGTH = 40;
 const SENTENCE_END = /[!?।]/;
 const QUESTION_END = /^[ )!]?\?/;
+const CLAUSE_SEPARATOR = /[,;:(—]| - /;
 const SINGLE_PERIOD = /^\)?\.\s[^.:]*$/;
 const FRACTIONS = { '½': 0.5, '¼': 0.25, '¾': 0.75 };
 
@@ -62,6 +63,11 @@ export function startsInLowerCase(text) {
 /** Whether a question mark follows the term that ends at `offset`. */
 export function isQuestionEnd(source, offset) {
   return QUESTION_END.test(source.slice(offset, offset + 2));
+}
+
+/** Splits `terms` at commas, colons, brackets and dashes. */
+export function splitClauses(terms) {
+  return groupRuns(terms, (_, term) => !CLAUSE_SEPARATOR.test(term.gap));
 }
 
 function isAbbreviation(token, rules) {
