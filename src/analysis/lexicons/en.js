@@ -41,6 +41,9 @@ export const en = {
       JPY = JPY; CNY = CNY; ZAR = ZAR; NGN = NGN; KES, KSh = KES; PHP = PHP; PKR = PKR; NPR = NPR;
       LKR = LKR; BDT = BDT; AED = AED; SEK = SEK; NOK = NOK; DKK = DKK; PLN = PLN; CZK = CZK;
       pound, pounds = pound`,
+    threeDecimalCurrency: `
+      KWD, KD, BHD, BD, OMR, RO, JOD, JD, TND, IQD, LYD, dinar, dinars, Omani rial, Omani rials,
+      baisa, millimes`,
     subunit: `cent, cents, pence, paise, paisa`,
     numberLink: `and, to`,
     creditMark: `CR, in credit, credit`,

@@ -22,7 +22,7 @@ export const fr = {
   },
   money: {
     currency: `
-      franc, francs = franc; XOF = XOF; XAF = XAF; MAD = MAD; DZD = DZD; TND = TND; $ US,
+      franc, francs = franc; XOF = XOF; XAF = XAF; MAD = MAD; DZD = DZD; $ US,
       dollars US, dollar américain, dollars américains = USD; $ CA, $ CAN, dollars canadiens = CAD;
       livre sterling, livres sterling = GBP; francs suisses = CHF; pesos mexicains = MXN`,
     subunit: `centime, centimes`,

@@ -44,6 +44,14 @@ describe('number formats', () => {
   ])('omits the doubtful amount %s', printed => {
     expect(getTotal(`Total 80.00\nAmount due ${printed}`)).toBeNull();
   });
+
+  test.each([
+    'Amount due KWD 31.400',
+    'Amount due (OMR)\t31.400',
+    'All amounts in Bahraini dinars\nAmount due 31.400',
+  ])('omits an amount with three decimals: %j', text => {
+    expect(getTotal(text)).toBeNull();
+  });
 });
 
 describe('ranking', () => {

@@ -1,5 +1,6 @@
 import { formatCents, isMoney } from '../parsing/amounts';
 import { findFields, getRowTerms } from '../parsing/fields';
+import { DECIMALS } from '../parsing/numbers';
 import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
 import { findCurrency } from './currency';
 import { hasNoPaymentNotice, hasPaidStamp, isClosed } from './paymentStatus';
@@ -86,8 +87,19 @@ function usesDashSeparator({ terms }) {
   );
 }
 
-function isPlausible(page, { amount, rank }) {
-  if (amount.sign === 'dash' && !usesDashSeparator(page)) {
+/** In dinars, "12.500" is twelve and a half, so digit grouping cannot decide the decimal mark. */
+function mayHaveThreeDecimals(page, { amount, field: { value } }) {
+  return (
+    amount.currencies.length === 0 &&
+    !DECIMALS.test(page.source.slice(value.start, value.end)) &&
+    includesTag(page.terms, 'threeDecimalCurrency')
+  );
+}
+
+function isPlausible(page, candidate) {
+  const { amount, rank } = candidate;
+  const mayBeNegative = amount.sign === 'dash' && !usesDashSeparator(page);
+  if (mayBeNegative || mayHaveThreeDecimals(page, candidate)) {
     return false;
   }
   return rank > RANKS.weak || !hasLargerCharge(page, amount);
