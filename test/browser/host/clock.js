@@ -1,7 +1,7 @@
 // Importing this module replaces `Date` and `setTimeout`. Playwright's own clock can only pause every
 // timer, which would also stop React Native's layout events and axe.
 
-const LAUNCH_TIME_MS = new Date(2027, 1, 20, 9, 41).getTime();
+const START_TIME_MS = new Date(2027, 1, 20, 9, 41).getTime();
 
 /** A timer this long never fires, so toasts and loading states last however slow the machine is. */
 const MIN_SUSPENDED_DELAY_MS = 2000;
@@ -11,7 +11,7 @@ const MAX_RENDER_DELAY_MS = 100;
 
 const { Date: SystemDate, setTimeout, clearTimeout } = window;
 const renderTimers = new Set();
-let offsetMs = 0;
+let offsetMs = START_TIME_MS - SystemDate.now();
 
 window.Date = class extends SystemDate {
   constructor(...args) {
@@ -43,11 +43,6 @@ window.clearTimeout = timer => {
 
 // React schedules renders with `setImmediate` where it exists, which makes them render timers too.
 window.setImmediate = callback => window.setTimeout(callback);
-
-/** Sets the date to `LAUNCH_TIME_MS`, from which it keeps running. */
-export function resetClock() {
-  offsetMs = LAUNCH_TIME_MS - SystemDate.now();
-}
 
 /** Moves the date forward without firing any timer. */
 export function advanceClock(durationMs) {

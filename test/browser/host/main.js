@@ -1,6 +1,6 @@
 // The host page launches the app on a new in-memory phone without reloading, which takes a fraction
 // of the time of a page load. The clock comes first, since libraries keep references to timers.
-import { advanceClock, resetClock } from './clock';
+import { advanceClock } from './clock';
 import '../../../dev/index.css';
 import { AppRegistry } from 'react-native';
 import { loadFonts } from '../../../dev/loadFonts';
@@ -11,11 +11,12 @@ import { findAxeViolations } from './findAxeViolations';
 import { findLayoutFaults } from './findLayoutFaults';
 import { waitUntilIdle } from './waitUntilIdle';
 
+const PRESS_INTERVAL_MS = 1000;
+
 let application = null;
 
 async function launchApp(options) {
   application?.unmount();
-  resetClock();
   await loadFonts();
   window.phone = await createHostPhone(options);
   application = AppRegistry.runApplication('Papertell', {
@@ -23,6 +24,11 @@ async function launchApp(options) {
     initialProps: { adapters: window.phone.adapters },
   });
 }
+
+// The app drops a press that closely follows another, so each one comes at a person's pace.
+addEventListener('pointerdown', () => advanceClock(PRESS_INTERVAL_MS), {
+  capture: true,
+});
 
 AppRegistry.registerComponent('Papertell', () => App);
 

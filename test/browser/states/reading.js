@@ -49,6 +49,7 @@ export const READING_STATES = {
   'reading-bill-400': {
     ...openRead('bill', { settings: { textScale: 4 } }),
     expectedKey: 'facts.title',
+    isMultilingual: true,
   },
   'reading-medicine': {
     ...openRead('medicine'),

@@ -1,5 +1,7 @@
 // Each function returns a step: an async function of a `HostPage`.
 
+const MAX_SCROLL_COUNT = 50;
+
 export const pressControl = (key, role) => app =>
   app.getControl(key, role).click();
 
@@ -42,7 +44,10 @@ export const speakWords = wordCount => async app => {
 /** A virtualised list grows as it scrolls, so this repeats until the message is mounted. */
 export const scrollToMessage = key => async app => {
   await app.waitUntilIdle();
-  while (!(await app.getMessage(key).isVisible())) {
+  for (let index = 0; index < MAX_SCROLL_COUNT; index += 1) {
+    if (await app.getMessage(key).isVisible()) {
+      break;
+    }
     await app.callHost('scrollToEnd');
     await app.waitUntilIdle();
   }
