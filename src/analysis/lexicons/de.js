@@ -50,7 +50,8 @@ export const de = {
     subtotal: `Zwischensumme`,
     notTotal: `
       Übertrag, netto, Nettobetrag, ohne, exkl, zzgl, Mindestbetrag, Verbrauch, Menge, Anzahl,
-      Zuschläge, Positionen, Abschlag, Rate, monatlicher, Zinsen, Trinkgeld`,
+      Zuschläge, Positionen, Abschlag, Rate, monatlicher, Zinsen, Trinkgeld, Durchschnitt,
+      Beispiel`,
     rate: `monatlich, pro Monat, im Monat, pro Jahr`,
     otherPeriod: `
       Vorjahr, Vormonat, alter, letzte, letzten, letzter, bisheriger, nächste, nächsten, nächster,
@@ -167,10 +168,13 @@ export const de = {
       öfter, häufiger`,
     minimum: `mindestens, mind, frühestens`,
     condition: `bei, wenn, falls, sofern, sobald, im Falle`,
+    conditionEnding: `tagen`,
     qualifier: `
       außer, während, innerhalb, Abstand, heute, zusätzlich, ggf, verteilt, bisher, bisherige,
-      morgen, tagsüber, weniger`,
+      morgen, tagsüber, weniger, gestern, Beispiel`,
+    start: `beginnen, Beginn, anfangen, starten`,
     dateBound: `bis, bis zum, ab, ab dem, vom`,
+    only: `nur, ausschließlich`,
     negation: `nicht, nie, niemals, kein, keine, keinesfalls, vermeiden`,
     stop: `absetzen, abgesetzt, beenden, pausieren, pausiert`,
     optional: `kann, können`,
@@ -180,7 +184,7 @@ export const de = {
     aside: `
       Arzt, Ärztin, Apotheker, aufsuchen, lagern, aufbewahren, haltbar, Anbruch, nach Anbruch,
       nach dem Öffnen, enthält, Alkohol, Schwangerschaft, geöffnet, Abgabe, Packung,
-      nach Zubereitung`,
+      nach Zubereitung, Kontrolle, Termin, Wiedervorstellung, schützen, geschützt`,
     and: `und, u., sowie`,
     or: `oder, bzw, od.`,
     rangeWord: `bis`,
@@ -193,12 +197,14 @@ export const de = {
     occasion: `Anwendungen`,
     drops: `Tropfen`,
     measureUnit: `Einheiten`,
+    symptom: `Schmerzen, Fieber`,
     neutral: `
       je, jeweils, Sie, bitte, Hinweis, Erwachsene, Wasser, Glas, Flüssigkeit, ausreichend,
-      reichlich, etwas, unzerkaut, schlucken, dünn, Auge, Augen, jedes, beide, Schmerzen, Fieber,
-      vor Gebrauch, vor Licht, nach Anweisung, nicht zerkauen, nicht teilen, dann absetzen, viel,
-      ganz, Haut, betroffene, Stelle, Stellen, linke, rechte, Ohr, Nasenloch, regelmäßig,
-      zur gleichen Zeit, vorzugsweise, subkutan, unter die Haut, unter die Zunge, dauerhaft,
-      Dauertherapie, Schluck, ein Glas, Hautstellen, betroffenen, kauen, trinken`,
+      reichlich, etwas, unzerkaut, schlucken, dünn, Auge, Augen, jedes, beide, vor Gebrauch,
+      vor Licht, nach Anweisung, nicht zerkauen, nicht teilen, dann absetzen, viel, ganz, Haut,
+      betroffene, Stelle, Stellen, linke, rechte, Ohr, Nasenloch, regelmäßig, zur gleichen Zeit,
+      vorzugsweise, subkutan, unter die Haut, unter die Zunge, dauerhaft, Dauertherapie, Schluck,
+      ein Glas, Hautstellen, betroffenen, kauen, trinken, ist, beträgt, empfohlene, übliche, gut,
+      sanft, etwa, Lösung, Pulver, Inhalt, langsam, schütteln, äußerlich, äußerlichen, Anwendung`,
   },
 };

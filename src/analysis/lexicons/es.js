@@ -50,10 +50,10 @@ export const es = {
     amountWord: `importe, monto, valor, suma`,
     billSubject: `
       actual, periodo, luz, electricidad, energía, gas, agua, teléfono, móvil, alquiler, renta,
-      servicio, servicios, compra, venta, facturado`,
+      servicio, servicios, compra, venta, facturado, mensual`,
     notTotal: `
       base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro, límite de crédito,
-      disponible, intereses, propina, cuota, estimado`,
+      disponible, intereses, propina, cuota, estimado, promedio, ejemplo`,
     rate: `al mes, por mes, al año`,
     otherPeriod: `anterior, anteriores, próximo, próxima, vencido, vencida, atrasado, último pago`,
     tax: `IVA, IGIC, IGV, ITBIS, impuesto, impuestos`,
@@ -110,7 +110,7 @@ export const es = {
     filler: `
       de, del, el, la, su, tu, es, en, fecha, factura, recibo, neto, mes, asciende a, será, se,
       este, esta, hoy, usted, le informamos que, le informamos de que, le recordamos que, gracias,
-      por favor, ya está disponible`,
+      por favor, ya está disponible, debe`,
   },
   medicine: {
     form: `
@@ -149,10 +149,11 @@ export const es = {
     month: `mes, meses`,
     year: `año, años`,
     timeOfDay: `
-      mañana, mañanas, desayuno, desayunar, al levantarse = morning;
+      la mañana, cada mañana, mañanas, desayuno, desayunar, al levantarse = morning;
       mediodía, almuerzo, almorzar = noon; tarde, tardes, merienda = afternoon;
       cena, cenar = evening;
       noche, noches, al acostarse, antes de acostarse, antes de dormir = night`,
+    listedTime: `mañana = morning`,
     at: `a las`,
     meal: `
       comida, comidas, comer, alimento, alimentos, desayuno, desayunar, almuerzo, almorzar,
@@ -180,8 +181,10 @@ export const es = {
     condition: `si, cuando, en caso`,
     qualifier: `
       excepto, salvo, menos, mientras, durante, según, hoy, adicional, anterior, esta mañana,
-      esta tarde, esta noche, despierto`,
+      esta tarde, esta noche, despierto, ayer, anoche, ejemplo`,
+    start: `empezar, empiece, comenzar, comience, iniciar, inicie, reanudar`,
     dateBound: `desde, hasta el, a partir del`,
+    only: `solo, solamente, únicamente`,
     negation: `no, nunca, ni, evite, evitar`,
     stop: `suspender, suspenda, suspendido, deje de, dejar de, interrumpir, interrumpa`,
     optional: `puede, pueden`,
@@ -189,9 +192,10 @@ export const es = {
       tomar, tome, toma, tómese, tomarse, tomarlo, dar, administrar, aplicar, aplique, usar, use,
       ingerir, inhalar, instilar, disolver, masticar, colocar, poner, inyectar`,
     aside: `
-      médico, farmacéutico, consulte, consultar, acuda, conservar, consérvese, mantener, manténgase,
-      desechar, deseche, abierto, una vez abierto, contiene, conducir, embarazo, horario, caja,
-      una vez reconstituido, una vez reconstituida`,
+      médico, farmacéutico, consulte, consultar, acuda, conservar, consérvese, mantener,
+      manténgase, desechar, deseche, abierto, una vez abierto, contiene, conducir, embarazo,
+      horario, caja, una vez reconstituido, una vez reconstituida, control, cita, revisión,
+      receta, proteger`,
     and: `y, e`,
     or: `o, u`,
     rangeWord: `a`,
@@ -204,13 +208,16 @@ export const es = {
     occasion: `aplicaciones`,
     drops: `gotas`,
     measureUnit: `unidades`,
+    symptom: `dolor, fiebre`,
     neutral: `
       se, debe, es, este, medicamento, tratamiento, adultos, vía, boca, agua, vaso, ojo, ojos,
-      cada ojo, oído, zona afectada, dolor, fiebre, misma hora, y suspender, hasta terminar,
-      antes de usar, según indicación, sin masticar, no masticar, otro, otra, entero, entera,
-      abundante, poco, capa fina, piel, ambos, derecho, izquierdo, fosa nasal, debajo de la lengua,
+      cada ojo, oído, zona afectada, misma hora, y suspender, hasta terminar, antes de usar,
+      según indicación, sin masticar, no masticar, otro, otra, entero, entera, abundante, poco,
+      capa fina, piel, ambos, derecho, izquierdo, fosa nasal, debajo de la lengua,
       preferentemente, preferiblemente, seguidos, VO, recubierto, recubiertos, masticable,
       efervescente, subcutánea, tópica, consecutivos, de forma continua, un vaso, un poco, chupar,
-      beber, tragar`,
+      beber, tragar, usted, recomendada, habitual, bien, suavemente, limpia, seca,
+      aproximadamente, solución, polvo, contenido, lentamente, agitar, agítese, uso, externo,
+      tópico`,
   },
 };

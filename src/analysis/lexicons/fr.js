@@ -48,7 +48,7 @@ export const fr = {
     subtotal: `sous-total`,
     notTotal: `
       HT, HTVA, hors, minimum, minimal, brut, consommation, quantité, qté, nombre, économies,
-      plafond, mensualité, intérêts, pourboire, estimé`,
+      plafond, mensualité, intérêts, pourboire, estimé, moyen, moyenne, exemple`,
     rate: `par mois, par an`,
     otherPeriod: `
       précédent, précédente, antérieur, ancien, prochain, prochaine, dernière, impayé, arriéré`,
@@ -79,7 +79,7 @@ export const fr = {
       date du prélèvement, date d'exigibilité, exigible le`,
     paymentTerms: `
       conditions de paiement, conditions de règlement, délai de paiement, payable à réception`,
-    payVerb: `payer, payez, régler, réglez, paiement, règlement`,
+    payVerb: `payer, payez, régler, réglez, paiement, règlement, par chèque`,
     debitVerb: `
       prélevé, prélevée, prélevés, montant prélevé, prélèvement, prélèverons, sera débité,
       sera débitée`,
@@ -96,7 +96,7 @@ export const fr = {
     filler: `
       de, du, le, la, votre, est, en, facture, à, d', l', date d', s'élève à, sera, ce, cette,
       vous, il vous, nous vous informons que, nous vous rappelons que, merci, veuillez,
-      est disponible`,
+      est disponible, doit être`,
   },
   medicine: {
     form: `
@@ -160,8 +160,10 @@ export const fr = {
     condition: `si, s'il, quand, lorsque, en cas`,
     qualifier: `
       sauf, pendant, lors, selon, dès, tant que, aujourd'hui, demain, veille, supplémentaire,
-      ancienne, précédente, journée, ce matin, ce midi, ce soir, lendemain`,
+      ancienne, précédente, journée, ce matin, ce midi, ce soir, lendemain, hier, exemple`,
+    start: `commencer, commencez, débuter, reprendre`,
     dateBound: `jusqu'au, à partir du`,
+    only: `seulement, uniquement`,
     negation: `ne, pas, jamais, ni, éviter, évitez`,
     stop: `arrêter, arrêtez, arrêté, arrêt, cesser, cessez, interrompre, suspendre, ne plus`,
     optional: `peut, peuvent`,
@@ -171,7 +173,7 @@ export const fr = {
     aside: `
       médecin, pharmacien, consulter, consultez, avis, conserver, conservez, tenir, jeter,
       ouverture, après ouverture, contient, conduire, grossesse, ouvert, boîte, renouvelable,
-      après reconstitution`,
+      après reconstitution, contrôle, rendez-vous, ordonnance, protéger`,
     and: `et`,
     or: `ou`,
     rangeWord: `à`,
@@ -185,15 +187,18 @@ export const fr = {
     occasion: `applications, instillations, injections`,
     drops: `gouttes`,
     measureUnit: `unités, unité, gramme, grammes`,
+    symptom: `douleur, douleurs, fièvre`,
     neutral: `
       ce, être, médicament, traitement, adulte, adultes, voie, orale, sous-cutanée, bouche, eau,
-      d'eau, verre, grand, œil, yeux, chaque œil, chaque narine, oreille, peau, douleur, douleurs,
-      fièvre, même heure, puis arrêter, avant emploi, avant usage, sans croquer, ne pas croquer,
-      ne pas avaler, entier, couche mince, zone à traiter, droit, gauche, sous la langue, inhalée,
-      cutanée, nasale, de préférence, soit, bd, pelliculé, pelliculés, enrobé, sécable,
-      effervescents, orodispersible, gastro-résistant, buvable, par prise, à heure fixe,
-      consécutifs, de suite, sous-cutané, intramusculaire, intraveineuse, rectale, vaginale,
-      ophtalmique, auriculaire, sublinguale, transdermique, narine, lésions, visage, les deux yeux,
-      couche fine, au long cours, un verre, un grand verre, un peu, avaler, sucer, boire, diluer`,
+      d'eau, verre, grand, œil, yeux, chaque œil, chaque narine, oreille, peau, même heure,
+      puis arrêter, avant emploi, avant usage, sans croquer, ne pas croquer, ne pas avaler,
+      entier, couche mince, zone à traiter, droit, gauche, sous la langue, inhalée, cutanée,
+      nasale, de préférence, soit, bd, pelliculé, pelliculés, enrobé, sécable, effervescents,
+      orodispersible, gastro-résistant, buvable, par prise, à heure fixe, consécutifs, de suite,
+      sous-cutané, intramusculaire, intraveineuse, rectale, vaginale, ophtalmique, auriculaire,
+      sublinguale, transdermique, narine, lésions, visage, les deux yeux, couche fine,
+      au long cours, un verre, un grand verre, un peu, avaler, sucer, boire, diluer, vous, devez,
+      est, recommandée, usuelle, bien, doucement, propre, sèche, environ, poudre, contenu,
+      lentement, agiter, usage, externe`,
   },
 };

@@ -25,7 +25,8 @@ export const id = {
   bill: {
     amountDue: `
       harus dibayar, harus dibayarkan, perlu dibayar, total bayar, jumlah bayar, total tagihan,
-      jumlah tagihan, sisa tagihan, sisa pembayaran, terutang, terhutang`,
+      jumlah tagihan, sisa tagihan, sisa pembayaran, terutang, terhutang, harus Anda bayar,
+      harus Anda bayarkan`,
     grandTotal: `total keseluruhan, jumlah total, total akhir, total pembayaran, jumlah pembayaran`,
     total: `jumlah, jml, total belanja, total harga`,
     balance: `sisa, saldo`,
@@ -35,7 +36,7 @@ export const id = {
     subtotal: `subjumlah`,
     notTotal: `
       minimal, pemakaian, sebelum pajak, sebelum PPN, belum termasuk, DPP, hemat, batas kredit,
-      cicilan, bunga`,
+      cicilan, bunga, rata-rata, contoh`,
     rate: `per bulan, per tahun`,
     otherPeriod: `sebelumnya, lalu, berikutnya, tunggakan`,
     tax: `pajak, PPN, PPJ, PBJT, PB1`,
@@ -130,8 +131,11 @@ export const id = {
     maximum: `maksimal, maksimum, maks, hingga, lebih dari, melebihi, paling banyak`,
     minimum: `minimal, setidaknya`,
     condition: `bila, apabila, jika, kalau, ketika, saat`,
-    qualifier: `kecuali, selama, besok, tambahan, pagi ini, malam ini, nanti`,
+    qualifier: `
+      kecuali, selama, besok, tambahan, pagi ini, malam ini, nanti, kemarin, tadi, contoh`,
+    start: `dimulai`,
     dateBound: `sampai, mulai`,
+    only: `hanya, saja`,
     negation: `jangan, tidak, bukan, hindari, dilarang`,
     stop: `hentikan, dihentikan, berhenti`,
     optional: `dapat, boleh, bisa`,
@@ -140,15 +144,17 @@ export const id = {
       diteteskan, dikunyah`,
     aside: `
       dokter, apoteker, hubungi, simpan, buang, dibuka, setelah dibuka, mengandung, mengemudi,
-      kantuk, hamil, buka`,
+      kantuk, hamil, buka, kontrol, resep`,
     and: `dan`,
     or: `atau`,
     rangeWord: `sampai, hingga, s/d`,
     preposition: `pada, di, ke`,
     doseUnit: `sendok, sendok takar, sendok teh, sendok makan, sdt, sdm, bungkus, semprot`,
+    symptom: `nyeri, demam`,
     neutral: `
-      obat, ini, harus, dewasa, air, putih, mata, telinga, kanan, kiri, nyeri, demam, habiskan,
-      dihabiskan, sampai habis, hingga habis, kocok dahulu, sebelum dipakai, sesuai petunjuk,
-      secara teratur, rutin, tipis, kulit, ditelan, utuh, segelas`,
+      obat, ini, harus, dewasa, air, putih, mata, telinga, kanan, kiri, habiskan, dihabiskan,
+      sampai habis, hingga habis, kocok dahulu, sebelum dipakai, sesuai petunjuk, secara teratur,
+      rutin, tipis, kulit, ditelan, utuh, segelas, Anda, secukupnya, yang, bagian, hangat,
+      dianjurkan, kocok, dikocok, luar, pemakaian, dulu, sebelum diminum, sebelum digunakan`,
   },
 };

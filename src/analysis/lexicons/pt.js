@@ -45,10 +45,10 @@ export const pt = {
     amountWord: `valor, montante, importância`,
     billSubject: `
       atual, período, luz, energia, gás, água, telefone, celular, aluguel, renda, condomínio,
-      mensalidade, serviço, serviços, compra, boleto`,
+      mensalidade, serviço, serviços, compra, boleto, mensal`,
     notTotal: `
       sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela, parcelas,
-      parcelado, parcelamento, financiado, encargos, aproximado, gorjeta`,
+      parcelado, parcelamento, financiado, encargos, aproximado, gorjeta, média, médio, exemplo`,
     rate: `por mês, ao mês, por ano`,
     otherPeriod: `anterior, anteriores, próximo, próxima, próximas, vencido, vencidas`,
     tax: `IVA, ICMS, ISS, IPI, IOF, PIS, COFINS, imposto, impostos, tributos`,
@@ -95,7 +95,7 @@ export const pt = {
     filler: `
       de, do, da, o, a, é, sua, seu, para, data, fatura, líquido, mês, será, este, esta, deste,
       desta, hoje, ficou em, informamos que, lembramos que, obrigado, por favor,
-      já está disponível`,
+      já está disponível, deve`,
   },
   medicine: {
     form: `
@@ -158,8 +158,10 @@ export const pt = {
     condition: `se, quando, caso, em caso`,
     qualifier: `
       exceto, salvo, menos, enquanto, durante, conforme, hoje, amanhã, crise, crises, anterior,
-      esta manhã, esta tarde, esta noite, acordado`,
+      esta manhã, esta tarde, esta noite, acordado, ontem, exemplo`,
+    start: `começar, comece, iniciar, inicie, retomar`,
     dateBound: `desde, a partir de`,
+    only: `só, somente, apenas`,
     negation: `não, nunca, nem, evite, evitar`,
     stop: `suspender, suspenda, suspenso, pare de, parar de, interromper, interrompa`,
     optional: `pode, podem`,
@@ -169,7 +171,8 @@ export const pt = {
     aside: `
       médico, farmacêutico, consulte, procure, conservar, conserve, manter, mantenha, descartar,
       aberto, após aberto, após abertura, contém, dirigir, conduzir, gravidez, horário, caixa,
-      válido, após preparo, após o preparo, após reconstituição`,
+      válido, após preparo, após o preparo, após reconstituição, retorno, retornar, consulta,
+      receita, prescrição, proteger`,
     and: `e`,
     or: `ou`,
     rangeWord: `a, em`,
@@ -183,13 +186,15 @@ export const pt = {
     occasion: `aplicações`,
     drops: `gotas`,
     measureUnit: `unidades`,
+    symptom: `dor, febre`,
     neutral: `
       deve, ser, este, medicamento, tratamento, adultos, uso, contínuo, interno, via, boca, água,
-      copo, olho, olhos, cada olho, cada narina, ouvido, dor, febre, mesmo horário, e suspender,
-      até terminar, antes de usar, conforme orientação, sem mastigar, não mastigar, outro, outra,
-      inteiro, inteira, bastante, camada fina, pele, área afetada, ambos, direito, esquerdo,
+      copo, olho, olhos, cada olho, cada narina, ouvido, mesmo horário, e suspender, até terminar,
+      antes de usar, conforme orientação, sem mastigar, não mastigar, outro, outra, inteiro,
+      inteira, bastante, camada fina, pele, área afetada, ambos, direito, esquerdo,
       preferencialmente, de preferência, seguidos, VO, revestido, revestidos, mastigável,
       efervescente, subcutânea, tópico, consecutivos, um copo, um pouco, chupar, beber, engolir,
-      diluir`,
+      diluir, você, recomendada, habitual, bem, suavemente, limpa, seca, aproximadamente, solução,
+      pó, conteúdo, lentamente, agitar, agite, externo`,
   },
 };

@@ -9,9 +9,10 @@ import {
 } from '../parsing/terms';
 import { findCourseLength } from './courseLength';
 import { findDosesPerDay } from './dosesPerDay';
-import { IRREGULAR_TAGS, SCHEDULE_TAGS } from './doseTags';
+import { DETAIL_TAGS, IRREGULAR_TAGS, SCHEDULE_TAGS } from './doseTags';
 import { findFood } from './food';
 import { splitStatements } from './statements';
+import { hasUnknownSubject } from './unknownWords';
 
 export const WITHHELD_DOSE_FACTS = {
   dosesPerDay: null,
@@ -25,10 +26,7 @@ const DIRECTION_TAGS = [
   'dose',
   'measure',
   'number',
-  'food',
-  'emptyStomach',
-  'course',
-  'duration',
+  ...DETAIL_TAGS,
   ...SCHEDULE_TAGS,
   ...IRREGULAR_TAGS,
 ];
@@ -133,10 +131,15 @@ export function findDoseFacts(page) {
   if (!isLegible(page, directions)) {
     return hasRole('restriction') ? { dosesPerDay: null, timing: null } : {};
   }
+  const timing = directions
+    .map(statement => quoteStatement(page, statement))
+    .join(' ');
+  const instructions = directions.filter(({ role }) => role === 'instruction');
+  if (instructions.some(hasUnknownSubject)) {
+    return { ...WITHHELD_DOSE_FACTS, timing };
+  }
   return {
-    timing: directions
-      .map(statement => quoteStatement(page, statement))
-      .join(' '),
+    timing,
     ...findDosesPerDay(statements),
     ...findFood(directions),
     ...findCourseLength(directions),

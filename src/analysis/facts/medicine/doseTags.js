@@ -5,11 +5,13 @@ export const SCHEDULE_TAGS = [
   'timeOfDay',
   'clockTime',
 ];
+export const DETAIL_TAGS = ['food', 'emptyStomach', 'course', 'duration'];
 export const IRREGULAR_TAGS = ['irregular', 'asNeeded', 'weekday', 'cycle'];
 
 /** Words that change a schedule. Any that the grammar has not consumed is not understood. */
 export const QUALIFIER_TAGS = [
   'qualifier',
+  'start',
   'dateBound',
   'date',
   'shortWeekday',

@@ -4,6 +4,7 @@ import {
   findTags,
   hasAnyTag,
   hasTag,
+  includesTag,
   isUnknownWord,
   mergeTerms,
   tagPhrases,
@@ -14,6 +15,7 @@ import { DOSE_NUMBER_MATCHERS } from './doseNumbers';
 import { matchMisreadRestriction } from './misreadWords';
 
 const LEXICON_SECTIONS = ['calendar', 'medicine', 'directions'];
+const MAX_TIME_DISTANCE = 6;
 const ENDING_LENGTHS = [5, 6];
 
 function parseRule([pattern, createTags]) {
@@ -89,6 +91,22 @@ function matchConditionalVerb(term, dictionaries) {
     : null;
 }
 
+/** Spanish "mañana" is "tomorrow", except in a list of times: "mañana y noche", "mañana 1, noche 1". */
+function matchListedTime(terms, index) {
+  const { listedTime } = terms[index].tags;
+  if (!listedTime) {
+    return null;
+  }
+  const following = terms.slice(index + 1, index + 1 + MAX_TIME_DISTANCE);
+  const isListed =
+    hasAnyTag(following[0], ['and', 'number', 'timeOfDay']) &&
+    includesTag(following, 'timeOfDay');
+  return {
+    length: 1,
+    tags: isListed ? { timeOfDay: listedTime } : { qualifier: true },
+  };
+}
+
 /** Parses the whole page as directions. Unlike a label, a phrase here may span lines. */
 export function parseDoseTerms(page) {
   const dictionaries = getDictionaries(page.langs, LEXICON_SECTIONS);
@@ -97,6 +115,7 @@ export function parseDoseTerms(page) {
     (terms, index) => matchMisreadRestriction(terms[index], dictionaries),
     matchDate,
     matchPunctuatedUnit,
+    matchListedTime,
     ...DOSE_NUMBER_MATCHERS,
     ...PASSES.map(
       rules => (terms, index) => matchFirstRule(rules, terms, index),

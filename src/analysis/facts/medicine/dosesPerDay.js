@@ -10,10 +10,8 @@ import {
 import { MAX_DOSES_PER_DAY, MAX_UNITS_PER_DOSE } from './doseGrammar';
 import { QUALIFIER_TAGS, SCHEDULE_TAGS } from './doseTags';
 import { hasVaryingDose } from './statements';
-import { countUnexplainedWords, isProductName } from './unknownWords';
+import { isProductName } from './unknownWords';
 
-// A stated frequency tolerates a body part or a route. A count from times of day tolerates nothing.
-const MAX_UNEXPLAINED_WORD_COUNT = 2;
 const SCHEDULE_DOUBT_TAGS = ['then', 'maximum', 'clock', ...QUALIFIER_TAGS];
 const RANGE_MARK = /^[-/]/;
 
@@ -32,27 +30,13 @@ function hasFrequencyRange(terms) {
   });
 }
 
-/** A body part or a route follows a preposition. A word right after the frequency may limit it. */
-function hasUnknownSuffix(terms) {
-  return terms.some(
-    (term, index) =>
-      hasTag(term, 'frequency') && isUnknownWord(terms[index + 1]),
-  );
-}
-
-function isUnderstood({ terms }) {
+function isUnderstood({ terms, unexplainedWord }) {
   if (!includesTag(terms, 'dose', 'number', ...SCHEDULE_TAGS)) {
     return !includesTag(terms, ...SCHEDULE_DOUBT_TAGS);
   }
-  const maxWordCount =
-    includesTag(terms, 'frequency') &&
-    includesTag(terms, 'verb', 'dose', 'measure')
-      ? MAX_UNEXPLAINED_WORD_COUNT
-      : 0;
   return (
-    countUnexplainedWords(terms) <= maxWordCount &&
+    !unexplainedWord &&
     !hasFrequencyRange(terms) &&
-    !hasUnknownSuffix(terms) &&
     !includesTag(terms, 'or', 'optional', ...SCHEDULE_DOUBT_TAGS)
   );
 }

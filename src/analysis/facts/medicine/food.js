@@ -18,7 +18,7 @@ const DOUBT_TAGS = [
 ];
 
 /** "Take with food if it upsets your stomach" and "Take antacids after food" are not the rule. */
-function isDoubtful(terms) {
+function isDoubtful({ terms, unexplainedWord }) {
   const statesDose = includesTag(
     terms,
     'dose',
@@ -29,8 +29,13 @@ function isDoubtful(terms) {
   const isAside =
     !statesDose &&
     (includesTag(terms, 'condition') || terms.some(isUnknownWord));
+  // "… and walk after meals".
+  const hasOtherVerb =
+    unexplainedWord !== undefined &&
+    hasTag(terms[terms.indexOf(unexplainedWord) + 1], 'food');
   return (
     isAside ||
+    hasOtherVerb ||
     terms.some(term => hasAnyTag(term, DOUBT_TAGS) && !hasTag(term, 'then'))
   );
 }
@@ -63,6 +68,6 @@ export function findFood(directions) {
   const isCertain =
     food !== 'either' &&
     !coversSomeDoses(terms) &&
-    !foodStatements.some(statement => isDoubtful(statement.terms));
+    !foodStatements.some(isDoubtful);
   return { food: isCertain ? food : null };
 }

@@ -1,32 +1,75 @@
-import { hasAnyTag, hasTag, isUnknownWord } from '../parsing/terms';
-import { SCHEDULE_TAGS } from './doseTags';
+/**
+ * A word that no lexicon lists may turn directions into a report, an example or an exception. It is
+ * harmless only in a position that the grammar explains: a heading, a product, a purpose or a site.
+ */
+import {
+  hasAnyTag,
+  hasTag,
+  includesTag,
+  isCommonWord,
+  isUnknownWord,
+} from '../parsing/terms';
+import { DETAIL_TAGS, SCHEDULE_TAGS } from './doseTags';
 
-const MAX_PURPOSE_WORD_COUNT = 4;
+const MAX_PHRASE_WORD_COUNT = 4;
 const PRODUCT_TAGS = ['measure', 'form'];
+const INSTRUCTION_TAGS = ['verb', 'dose', ...SCHEDULE_TAGS, ...DETAIL_TAGS];
 
-/** Returns the index at which the instruction starts, after any "Name 500 mg" or "Name:". */
-function findInstructionStart(terms) {
-  const firstIndex = Math.max(
+function findInstructionIndex(terms) {
+  return Math.max(
     0,
-    terms.findIndex(term =>
-      hasAnyTag(term, ['verb', 'dose', ...SCHEDULE_TAGS]),
-    ),
+    terms.findIndex(term => hasAnyTag(term, INSTRUCTION_TAGS)),
   );
-  const hasHeading =
-    terms.slice(0, firstIndex).some(term => hasAnyTag(term, PRODUCT_TAGS)) ||
-    terms.slice(1, firstIndex + 1).some(term => term.gap.includes(':'));
-  return hasHeading ? firstIndex : 0;
 }
 
-/** Matches the last words of "for nerve pain". */
-function isPurpose(terms, index) {
-  const introducer = terms
-    .slice(Math.max(0, index - MAX_PURPOSE_WORD_COUNT), index)
+/** Matches "Senna 7.5 mg", "How to use:" and the name in "Mum, take", but not "She took 500 mg". */
+function hasHeading(terms, source) {
+  const index = findInstructionIndex(terms);
+  const prefix = terms.slice(0, index);
+  const productIndex = prefix.findIndex(term => hasAnyTag(term, PRODUCT_TAGS));
+  const isName = words =>
+    !words.slice(1).some(term => isCommonWord(term, source));
+  if (terms.slice(1, index + 1).some(term => term.gap.includes(':'))) {
+    return isName(prefix) || includesTag(terms, 'verb', 'dose', 'measure');
+  }
+  if (productIndex !== -1) {
+    return (
+      isName(prefix.slice(0, productIndex)) ||
+      hasAnyTag(terms[index], ['verb', 'dose'])
+    );
+  }
+  return index === 1 && hasTag(terms[1], 'verb') && terms[1].gap.includes(',');
+}
+
+/** Returns the "for" of "for nerve pain" or the "to" of "to the lower back". */
+function findIntroducer(terms, index) {
+  return terms
+    .slice(Math.max(0, index - MAX_PHRASE_WORD_COUNT), index)
     .filter(
-      term => !isUnknownWord(term) && !hasAnyTag(term, ['article', 'neutral']),
+      term =>
+        !isUnknownWord(term) &&
+        !hasAnyTag(term, ['article', 'neutral', 'symptom', 'of']),
     )
     .pop();
-  return hasTag(introducer, 'purpose');
+}
+
+/** Matches "for nerve pain" and "दर्द के लिए". */
+function isPurpose(terms, index) {
+  return (
+    hasTag(findIntroducer(terms, index), 'purpose') ||
+    (hasTag(terms[index], 'symptom') && hasTag(terms[index + 1], 'forSuffix'))
+  );
+}
+
+/** Matches a site, a drink or a unit: "on the elbow", "घाव पर", "with tea", "1 gummy". */
+function isComplement(terms, index) {
+  return (
+    hasAnyTag(findIntroducer(terms, index), [
+      'preposition',
+      'with',
+      'number',
+    ]) || hasTag(terms[index + 1], 'postposition')
+  );
 }
 
 /** Matches the name in "one Senna tablet" and "1 tablet of Senna". */
@@ -38,14 +81,24 @@ export function isProductName(terms, index) {
   );
 }
 
-/** Counts the words of an instruction that no lexicon lists and that could therefore qualify it. */
-export function countUnexplainedWords(terms) {
-  const startIndex = findInstructionStart(terms);
-  return terms.filter(
+/** Returns the first unknown word of a statement that the grammar does not explain, if any. */
+export function findUnexplainedWord(terms, source) {
+  const instructionIndex = findInstructionIndex(terms);
+  const startIndex = hasHeading(terms, source) ? instructionIndex : 0;
+  // Beside a time of day alone, the same form can name one occasion: "at night on arrival".
+  const allowsComplement = includesTag(terms, 'frequency');
+  return terms.find(
     (term, index) =>
       index >= startIndex &&
-      isUnknownWord(term) &&
+      (isUnknownWord(term) || hasTag(term, 'symptom')) &&
       !isPurpose(terms, index) &&
-      !isProductName(terms, index),
-  ).length;
+      !(index > instructionIndex && isProductName(terms, index)) &&
+      !(allowsComplement && isComplement(terms, index)),
+  );
+}
+
+/** Matches "She used to take …". The unknown words of a condition, as in "If dizzy", are no subject. */
+export function hasUnknownSubject({ terms, unexplainedWord }) {
+  const prefix = terms.slice(0, findInstructionIndex(terms));
+  return prefix.includes(unexplainedWord) && !includesTag(prefix, 'condition');
 }

@@ -1,5 +1,5 @@
 import { getLast } from '../../collections';
-import { NO_TAGS } from './tokens';
+import { NO_TAGS, startsInLowerCase } from './tokens';
 
 const MAX_PHRASE_LENGTH = 40;
 const MAX_PHRASE_TOKEN_COUNT = 9;
@@ -30,6 +30,11 @@ export function includesTag(terms, ...tags) {
 /** Whether `term` is a word that no lexicon lists. A stray single character is not a word. */
 export function isUnknownWord(term) {
   return term?.tags === NO_TAGS && term.text.length > 1;
+}
+
+/** Whether `term` is an unknown word that is printed in lower case, and so is not a name. */
+export function isCommonWord(term, source) {
+  return isUnknownWord(term) && startsInLowerCase(source[term.start]);
 }
 
 /** Returns the value that all of `values` share, or null if they differ or there is none. */
