@@ -13,6 +13,9 @@ test.each([
   ['a supposition', 'Suppose the amount due is £70.00'],
   ['a share', 'Amount due: 5% of £700.00'],
   ['instalments', 'Total due: 4 parts of £25.00'],
+  ['a factor', 'Total due 4x of £25.00'],
+  ['two payments', 'Total due £25.00 on 1 May 2027 and £25.00 on 1 June 2027'],
+  ['an included charge', 'The total includes a booking charge of £4.00'],
   ['a question', 'Is the amount due £70.00?'],
 ])('omits the total for %s', (_, text) => {
   expect(getTotal(text)).toBeNull();

@@ -110,12 +110,10 @@ function listColumnAmounts(field, page) {
   );
 }
 
-/** A total's largest column includes the others. "Due 45.00 50.00" and "due 12 x 45.00" are unclear. */
+/** A total's largest column includes the others. "Due 45.00 50.00" is unclear. */
 function selectAmount(amounts, label) {
   const [largest] = [...amounts].sort((a, b) => b.cents - a.cents);
-  const isUnclear =
-    getLast(label).text === 'x' ||
-    amounts.some(amount => amount.cents !== largest.cents);
+  const isUnclear = amounts.some(amount => amount.cents !== largest.cents);
   return largest && isUnclear && includesTag(label, 'amountDue')
     ? { ...largest, cents: null }
     : largest;

@@ -3,18 +3,15 @@
  * limit, a share or an example, so this module lists what is accepted and rejects the rest.
  */
 import { getLast } from '../../collections';
+import { isMoney } from '../parsing/amounts';
+import { hasPlainPrefix } from '../parsing/labelPrefix';
 import {
   hasAnyTag,
   hasTag,
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
-import {
-  isQuestionEnd,
-  NO_TAGS,
-  splitClauses,
-  startsInLowerCase,
-} from '../parsing/tokens';
+import { isQuestionEnd, NO_TAGS } from '../parsing/tokens';
 
 export const TOTAL_KEYWORD_TAGS = [
   'amountDue',
@@ -53,26 +50,13 @@ const CONTINUATION_TAGS = [
   'onDate',
   'numberLink',
 ];
+const MULTIPLICATION_SIGN = 'x';
 const NUMBER_TAGS = ['amount', 'digits', 'quantity'];
 
 /** Drops what follows "including": the tax in "Total including tax" does not change the label. */
 export function dropInclusions(terms) {
   const index = terms.findIndex(term => hasTag(term, 'including'));
   return index === -1 ? terms : terms.slice(0, index);
-}
-
-/**
- * Accepts a greeting and a proper name, as in "Hi Jo, your Acme bill is". Any other unknown
- * word may change the label: "Suppose the total is", "Your typical bill is".
- */
-function isPlainPrefix({ context, keyword }, { source }) {
-  const [first, second] = getLast(splitClauses([...context, keyword]));
-  // Any word can start a phrase with a capital, so that one is a name only in "Acme Water".
-  const hasUnknownStart =
-    isUnknownWord(first) && !hasTag(second, 'billSubject');
-  const isCommonWord = term =>
-    isUnknownWord(term) && startsInLowerCase(source[term.start]);
-  return !hasUnknownStart && !context.some(isCommonWord);
 }
 
 /** A preposition needs its object: "due by 3 May", but not "due up by £12". */
@@ -93,7 +77,7 @@ function isLabelTerm(term, index, terms) {
   if (hasAnyTag(term, NUMBER_TAGS)) {
     return !hasTag(term, 'quantity') || next === undefined;
   }
-  return term.tags === NO_TAGS;
+  return term.tags === NO_TAGS && term.text !== MULTIPLICATION_SIGN;
 }
 
 /** Accepts "£80 is due by DATE" and further columns, but not "£12 higher" or "£100, now £80". */
@@ -108,6 +92,23 @@ function isPlainSuffix({ after }) {
   );
 }
 
+/** Matches "£40 on DATE and £40 on DATE". */
+function hasFurtherPayment({ after }) {
+  return after.some(
+    (term, index) => hasTag(term, 'numberLink') && isMoney(after[index + 1]),
+  );
+}
+
+/** The amount in "Total includes a fee of £4" belongs to the inclusion, as its fillers show. */
+function isPlainSentence({ context, keyword, between }, source) {
+  const label = dropInclusions(between);
+  return (
+    hasPlainPrefix([...context, keyword], source) &&
+    !label.some(isUnknownWord) &&
+    !includesTag(between.slice(label.length), 'filler')
+  );
+}
+
 /**
  * Whether `field` says that its value is the amount that its keyword names. Unknown words may
  * extend a label that a table cell sets apart from its value, but not one in running text.
@@ -117,13 +118,11 @@ export function statesAmount(field, page) {
   if (!value) {
     return false;
   }
-  const between = dropInclusions(field.between);
-  const isRunningText = valueLine === line;
   return (
-    between.every(isLabelTerm) &&
+    dropInclusions(field.between).every(isLabelTerm) &&
     isPlainSuffix(field) &&
+    !hasFurtherPayment(field) &&
     !isQuestionEnd(page.source, getLast([value, ...after]).end) &&
-    (!isRunningText ||
-      (isPlainPrefix(field, page) && !between.some(isUnknownWord)))
+    (valueLine !== line || isPlainSentence(field, page.source))
   );
 }
