@@ -29,3 +29,9 @@ test.each([
 ])('omits %s', (_, paper) => {
   expect(extractBillFacts(paper).accountNo).toBeNull();
 });
+
+test('omits an account that an unknown word qualifies', () => {
+  expect(
+    extractBillFacts('Former account number 4471902').accountNo,
+  ).toBeNull();
+});

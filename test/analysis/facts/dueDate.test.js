@@ -53,6 +53,7 @@ test.each([
   ['the date of another label', 'Due on receipt Invoice date 06/04/2027'],
   ['the next bill', 'Next payment due 06/04/2027'],
   ['the next instalment', 'Next instalment £40.00 due on 06/04/2027'],
+  ['a date on which no payment is due', 'Your eye test is due on 06/04/2027'],
   ['the end of an offer', 'Pay online before 06/04/2027 and win a prize'],
   [
     'a letter in place of a digit in a sentence',

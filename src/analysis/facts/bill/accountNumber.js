@@ -1,10 +1,13 @@
+import { getLast, groupRuns } from '../../collections';
 import { findFields, getRowTerms, reportAgreedValue } from '../parsing/fields';
+import { hasPlainPrefix } from '../parsing/labelPrefix';
 import {
   hasAnyTag,
   hasTag,
   includesTag,
   isUnknownWord,
 } from '../parsing/terms';
+import { startsInLowerCase } from '../parsing/tokens';
 
 // In order of precedence. Only `account` can also be the payee's bank account.
 const KEYWORD_RANKING = [
@@ -46,6 +49,18 @@ function isAccountLabel(field) {
     !field.isBelow &&
     field.value !== undefined;
   return hasNumberWord(field) || isBareLabel;
+}
+
+/** Matches "Old account number" and "your landlord's account", but not "Call about your account". */
+function isOtherAccount({ keyword, before }, source) {
+  const phrase = getLast(
+    groupRuns([...before, keyword], (_, term) => !hasTag(term, 'filler')),
+  );
+  return (
+    hasTag(keyword, 'account') &&
+    startsInLowerCase(source[keyword.start]) &&
+    !hasPlainPrefix(phrase, source)
+  );
 }
 
 function isLetterhead(row, rowIndex) {
@@ -125,8 +140,10 @@ export function findAccountFields(page) {
 /** @returns {import('../keyFacts').Findings} */
 export function findAccountNumber(page) {
   const fields = findAccountFields(page).filter(
-    ({ value, between }) =>
-      value && between.every(term => hasAnyTag(term, LABEL_TAGS)),
+    field =>
+      field.value &&
+      field.between.every(term => hasAnyTag(term, LABEL_TAGS)) &&
+      !isOtherAccount(field, page.source),
   );
   const candidates = KEYWORD_RANKING.map(tags =>
     fields

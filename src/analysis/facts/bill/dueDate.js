@@ -1,7 +1,10 @@
+import { isMoney } from '../parsing/amounts';
 import { resolveDate } from '../parsing/dateOrder';
 import { findFields, reportAgreedValue } from '../parsing/fields';
+import { hasPlainPrefix } from '../parsing/labelPrefix';
 import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
 import { CLAUSE_BREAK, startsInLowerCase } from '../parsing/tokens';
+import { TOTAL_KEYWORD_TAGS } from './totalGrammar';
 
 const LABEL_TAGS = [
   'dueDate',
@@ -34,12 +37,17 @@ function hasDiscountSuffix({ after }) {
   );
 }
 
-/** A keyword in lower case continues a phrase, as in "Next instalment £9.00 due on DATE". */
-function isOtherDateLabel(page, { keyword, sentence, before }) {
-  const terms = startsInLowerCase(page.source[keyword.start])
-    ? sentence
-    : before;
-  return includesTag(takeAfterLastDate(terms), ...EXCLUDING_TAGS);
+/** A keyword in lower case continues a phrase, which must be about this payment: not "MOT due DATE". */
+function isOtherDateLabel({ source }, { keyword, sentence, before }) {
+  if (!startsInLowerCase(source[keyword.start])) {
+    return includesTag(takeAfterLastDate(before), ...EXCLUDING_TAGS);
+  }
+  const subject = takeAfterLastDate(sentence);
+  const isPayment =
+    subject.some(isMoney) ||
+    includesTag(subject, 'payVerb', 'billSubject', ...TOTAL_KEYWORD_TAGS) ||
+    hasPlainPrefix([...subject, keyword], source);
+  return !isPayment || includesTag(subject, ...EXCLUDING_TAGS);
 }
 
 function findLabelledDates(page) {
