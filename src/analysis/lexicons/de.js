@@ -46,7 +46,7 @@ export const de = {
     amountWord: `Betrag, brutto`,
     billSubject: `
       aktuell, aktuelle, aktueller, Monat, Zeitraum, Strom, Wasser, Telefon, Mobilfunk, Miete,
-      Beitrag, Bestellung`,
+      Beitrag, Bestellung, Versicherung`,
     subtotal: `Zwischensumme`,
     notTotal: `
       Übertrag, netto, Nettobetrag, ohne, exkl, zzgl, Mindestbetrag, Verbrauch, Menge, Anzahl,
@@ -72,10 +72,11 @@ export const de = {
       zu Ihren Gunsten`,
     creditNotice: `Gutschrift Nr, Gutschriftsnummer, Stornorechnung, nichts zu zahlen`,
     paidNotice: `dankend erhalten, bezahlte Rechnung, vollständig bezahlt, bereits beglichen`,
-    closedStatus: `bezahlt, beglichen, storniert, Storno, ungültig, wurde bezahlt, wurde storniert`,
-    noPaymentNotice: `
-      keine Rechnung, keine Zahlungsaufforderung, nicht überweisen, nicht bezahlen, nicht zahlen,
+    closedStatus: `
+      bezahlt, beglichen, storniert, Storno, ungültig, wurde bezahlt, wurde storniert,
       Kostenvoranschlag`,
+    noPaymentNotice: `
+      keine Rechnung, keine Zahlungsaufforderung, nicht überweisen, nicht bezahlen, nicht zahlen`,
     bankStatement: `Kontoauszug, Kontostand, Gehaltsabrechnung`,
     dueDate: `
       fällig, faellig, Fälligkeit, Faelligkeit, Fälligkeitsdatum, Fälligkeitstag, Zahlungsziel,
@@ -100,7 +101,8 @@ export const de = {
     filler: `
       der, die, das, den, dem, Ihr, Ihre, ist, beträgt, von, in Höhe von, noch, Datum, Rechnung,
       beläuft sich auf, wird, bitte, Sie, wir, für, Ihrer, Ihren, dieser, diesen, jetzt, sofort,
-      vielen Dank`,
+      vielen Dank, es ergibt sich ein, es ergibt sich eine, verbleibender`,
+    connective: `innerhalb, binnen, per, auf`,
   },
   medicine: {
     form: `

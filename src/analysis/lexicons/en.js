@@ -72,7 +72,8 @@ export const en = {
     billSubject: `
       current, period, month, quarter, statement, electricity, electric, gas, energy, water,
       sewer, phone, mobile, broadband, internet, rent, premium, service, services, goods, gross,
-      purchase, sale, cost, fare, year, postpaid, landline, utility, monthly`,
+      purchase, sale, cost, fare, year, postpaid, landline, utility, monthly, insurance, renewal,
+      subscription, membership`,
     subtotal: `subtotal, sub ttl`,
     notTotal: `
       excl, excluding, exclusive, ex, qty, quantity, number of, usage, consumption, used, weight,
@@ -110,10 +111,10 @@ export const en = {
     closedStatus: `
       paid, has been paid, settled, cancelled, canceled, has been cancelled, has been canceled,
       void, voided, refunded, waived, written off, superseded, payment received with thanks,
-      received with thanks, paid by cheque, paid by check`,
+      received with thanks, paid by cheque, paid by check, quotation`,
     noPaymentNotice: `
       not a bill, not an invoice, not a request for payment, do not pay, don't pay,
-      do not send payment, no need to pay, for information only, pro forma, quotation`,
+      do not send payment, no need to pay, for information only, pro forma`,
     bankStatement: `
       bank statement, withdrawals, paid out, money in, money out, savings account,
       checking account statement, current account statement, payslip, total deposits`,
@@ -152,7 +153,8 @@ export const en = {
       date, only, please, nil, none, zero, you, will, today, currently, immediately, comes to,
       amounts to, stands at, you need, you have, note that, remind you that, a reminder that,
       our records show, thank you, thanks, kindly, ready, generated, has been generated, must,
-      should, quote, quoting`,
+      should, quote, quoting, billing, ending, ending in`,
+    connective: `within, using, via, online, which, so`,
   },
   medicine: {
     form: `

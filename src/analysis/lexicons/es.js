@@ -50,7 +50,7 @@ export const es = {
     amountWord: `importe, monto, valor, suma`,
     billSubject: `
       actual, periodo, luz, electricidad, energía, gas, agua, teléfono, móvil, alquiler, renta,
-      servicio, servicios, compra, venta, facturado, mensual`,
+      servicio, servicios, compra, venta, facturado, mensual, seguro`,
     notTotal: `
       base, imponible, sin, bruto, neto gravado, consumo, cantidad, ahorro, límite de crédito,
       disponible, intereses, propina, cuota, estimado, promedio, ejemplo`,
@@ -75,10 +75,8 @@ export const es = {
     paidNotice: `factura pagada, estado pagado, estado pagada`,
     closedStatus: `
       pagado, pagada, cobrado, cobrada, cancelado, cancelada, anulado, anulada, ha sido pagada,
-      ha sido anulada`,
-    noPaymentNotice: `
-      no es una factura, no es un recibo, no pagar, no pague, solo informativo, presupuesto,
-      cotización`,
+      ha sido anulada, presupuesto, cotización`,
+    noPaymentNotice: `no es una factura, no es un recibo, no pagar, no pague, solo informativo`,
     bankStatement: `
       extracto bancario, extracto de cuenta, cuenta de ahorro, cuenta de ahorros, retiros, nómina`,
     dueDate: `
@@ -110,7 +108,8 @@ export const es = {
     filler: `
       de, del, el, la, su, tu, es, en, fecha, factura, recibo, neto, mes, asciende a, será, se,
       este, esta, hoy, usted, le informamos que, le informamos de que, le recordamos que, gracias,
-      por favor, ya está disponible, debe`,
+      por favor, ya está disponible, debe, por, un`,
+    connective: `dentro de, mediante, que`,
   },
   medicine: {
     form: `

@@ -44,7 +44,7 @@ export const fr = {
     amountWord: `montant, somme`,
     billSubject: `
       période, mois, électricité, énergie, gaz, eau, téléphone, loyer, cotisation, abonnement,
-      commande, achats`,
+      commande, achats, assurance`,
     subtotal: `sous-total`,
     notTotal: `
       HT, HTVA, hors, minimum, minimal, brut, consommation, quantité, qté, nombre, économies,
@@ -70,8 +70,8 @@ export const fr = {
     paidNotice: `facture acquittée, facture payée, facture réglée`,
     closedStatus: `
       payé, payée, réglé, réglée, acquitté, acquittée, soldée, annulé, annulée, a été réglée,
-      a été annulée`,
-    noPaymentNotice: `pas une facture, ne pas payer, ne payez pas, ne pas régler, devis`,
+      a été annulée, devis`,
+    noPaymentNotice: `pas une facture, ne pas payer, ne payez pas, ne pas régler`,
     bankStatement: `
       relevé bancaire, relevé de compte, extrait de compte, retraits, bulletin de paie`,
     dueDate: `
@@ -79,7 +79,7 @@ export const fr = {
       date du prélèvement, date d'exigibilité, exigible le`,
     paymentTerms: `
       conditions de paiement, conditions de règlement, délai de paiement, payable à réception`,
-    payVerb: `payer, payez, régler, réglez, paiement, règlement, par chèque`,
+    payVerb: `payer, payez, régler, réglez, paiement, règlement`,
     debitVerb: `
       prélevé, prélevée, prélevés, montant prélevé, prélèvement, prélèverons, sera débité,
       sera débitée`,
@@ -96,7 +96,8 @@ export const fr = {
     filler: `
       de, du, le, la, votre, est, en, facture, à, d', l', date d', s'élève à, sera, ce, cette,
       vous, il vous, nous vous informons que, nous vous rappelons que, merci, veuillez,
-      est disponible, doit être`,
+      est disponible, doit être, d'un, restant, pour`,
+    connective: `sous, par, qui`,
   },
   medicine: {
     form: `

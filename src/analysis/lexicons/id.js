@@ -52,8 +52,9 @@ export const id = {
     credit: `lebih bayar, kelebihan bayar, kelebihan pembayaran, saldo kredit, pengembalian dana`,
     creditNotice: `nota kredit, tidak ada tagihan, tidak perlu membayar, tidak perlu dibayar`,
     paidNotice: `sudah lunas, telah lunas, status lunas`,
-    closedStatus: `lunas, sudah dibayar, telah dibayar, batal, dibatalkan, telah dibatalkan`,
-    noPaymentNotice: `bukan tagihan, jangan dibayar, jangan bayar, penawaran harga`,
+    closedStatus: `
+      lunas, sudah dibayar, telah dibayar, batal, dibatalkan, telah dibatalkan, penawaran harga`,
+    noPaymentNotice: `bukan tagihan, jangan dibayar, jangan bayar`,
     bankStatement: `rekening koran, mutasi rekening, saldo awal, tabungan, slip gaji`,
     dueDate: `
       jatuh tempo, jth tempo, batas pembayaran, batas bayar, batas akhir, batas waktu, bayar sebelum`,
@@ -76,6 +77,7 @@ export const id = {
     filler: `
       yang, Anda, tanggal, tgl, adalah, ini, bulan, baru, untuk, akan, yaitu, senilai, saat ini,
       mohon, harap, segera, silakan, terima kasih`,
+    connective: `melalui, dan, dengan, dalam`,
   },
   medicine: {
     form: `

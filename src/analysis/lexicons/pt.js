@@ -45,7 +45,7 @@ export const pt = {
     amountWord: `valor, montante, importância`,
     billSubject: `
       atual, período, luz, energia, gás, água, telefone, celular, aluguel, renda, condomínio,
-      mensalidade, serviço, serviços, compra, boleto, mensal`,
+      mensalidade, serviço, serviços, compra, boleto, mensal, seguro`,
     notTotal: `
       sem, base de cálculo, consumo, quantidade, qtd, qtde, limite, disponível, parcela, parcelas,
       parcelado, parcelamento, financiado, encargos, aproximado, gorjeta, média, médio, exemplo`,
@@ -66,10 +66,10 @@ export const pt = {
     paidNotice: `fatura paga, conta paga, fatura quitada`,
     closedStatus: `
       pago, quitado, quitada, liquidado, liquidada, cancelado, cancelada, anulado, anulada,
-      foi paga, foi cancelada`,
+      foi paga, foi cancelada, orçamento`,
     noPaymentNotice: `
       não é uma fatura, não é um boleto, não é uma cobrança, não pagar, não pague,
-      simples conferência, orçamento`,
+      simples conferência`,
     bankStatement: `extrato bancário, extrato de conta, extrato da conta, poupança, holerite`,
     dueDate: `
       vencimento, vence, venc, vencto, vcto, data limite, limite de pagamento, pagar até, pague até,
@@ -95,7 +95,8 @@ export const pt = {
     filler: `
       de, do, da, o, a, é, sua, seu, para, data, fatura, líquido, mês, será, este, esta, deste,
       desta, hoje, ficou em, informamos que, lembramos que, obrigado, por favor,
-      já está disponível, deve`,
+      já está disponível, deve, um`,
+    connective: `dentro de, via, que, pelo`,
   },
   medicine: {
     form: `

@@ -16,6 +16,7 @@ test.each([
   ['a factor', 'Total due 4x of £25.00'],
   ['two payments', 'Total due £25.00 on 1 May 2027 and £25.00 on 1 June 2027'],
   ['an included charge', 'The total includes a booking charge of £4.00'],
+  ['a rate', 'Total due £25.00/month'],
   ['a question', 'Is the amount due £70.00?'],
 ])('omits the total for %s', (_, text) => {
   expect(getTotal(text)).toBeNull();
@@ -37,6 +38,9 @@ test.each([
   ['en', 'Hi Jo, your Acme bill amount is £61.00, payable by 20 May 2027.'],
   ['en', 'Please note that the amount due on your account is £61.00.'],
   ['en', 'Total due Rs 61.00 (Rupees Sixty One Only)'],
+  ['en', 'Total 61.00 Cash 70.00 Change 9.00'],
+  ['en', 'The amount due on your Acme Bank card is £61.00.'],
+  ['pt', 'Valor total: R$ 61,00 (sessenta e um reais)'],
   ['es', 'El importe de su factura asciende a 61,00 €.'],
   ['pt', 'Total a pagar até o vencimento R$ 61,00'],
   ['fr', "Le montant de votre facture s'élève à 61,00 € TTC."],

@@ -11,6 +11,7 @@ const STATUS_DETAIL_TAGS = [
   'onDate',
   'deadline',
   'including',
+  'connective',
   'card',
   'tender',
 ];

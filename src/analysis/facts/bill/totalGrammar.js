@@ -9,9 +9,10 @@ import {
   hasAnyTag,
   hasTag,
   includesTag,
+  isCommonWord,
   isUnknownWord,
 } from '../parsing/terms';
-import { isQuestionEnd, NO_TAGS } from '../parsing/tokens';
+import { isQuestionEnd, NO_TAGS, startsInLowerCase } from '../parsing/tokens';
 
 export const TOTAL_KEYWORD_TAGS = [
   'amountDue',
@@ -41,16 +42,20 @@ const LABEL_TAGS = [
   'customerNumber',
   'serviceNumber',
   'account',
+  'card',
+  'bankDetail',
   'numberWord',
 ];
 const CONTINUATION_TAGS = [
   ...LABEL_TAGS,
+  'connective',
   'creditMark',
   'deadline',
   'onDate',
   'numberLink',
 ];
 const MULTIPLICATION_SIGN = 'x';
+const OPERATOR = /^ ?[/+<>≤≥] ?$/;
 const NUMBER_TAGS = ['amount', 'digits', 'quantity'];
 
 /** Drops what follows "including": the tax in "Total including tax" does not change the label. */
@@ -69,6 +74,7 @@ function isLabelTerm(term, index, terms) {
     return includesTag(
       terms.slice(index + 1),
       'account',
+      'card',
       'dueDate',
       ...DATE_TAGS,
     );
@@ -80,15 +86,29 @@ function isLabelTerm(term, index, terms) {
   return term.tags === NO_TAGS && term.text !== MULTIPLICATION_SIGN;
 }
 
-/** Accepts "£80 is due by DATE" and further columns, but not "£12 higher" or "£100, now £80". */
-function isPlainSuffix({ after }) {
+/** Matches a further column or field, as in "54.00 Cash 60.00", and the amount in words. */
+function startsOtherValue(after, source) {
+  const [first, ...rest] = after;
+  const isField =
+    !hasTag(first, 'filler') &&
+    !startsInLowerCase(source[first.start]) &&
+    rest.some(isMoney);
+  const isInWords = first.gap.includes('(') && includesTag(rest, 'currency');
+  return hasTag(first, 'amount') || isField || isInWords;
+}
+
+/** Accepts "£80 is due by DATE", but not "£12 higher", "£12/month" or "£100, now £80". */
+function isPlainSuffix({ after }, source) {
   const next = after.find(term => !hasTag(term, 'filler'));
   const isStrayCharacter = after.length === 1 && after[0].text.length === 1;
+  if (after.length === 0 || isStrayCharacter) {
+    return true;
+  }
   return (
-    next === undefined ||
-    isStrayCharacter ||
-    hasTag(after[0], 'amount') ||
-    hasAnyTag(next, CONTINUATION_TAGS)
+    !OPERATOR.test(after[0].gap) &&
+    (next === undefined ||
+      hasAnyTag(next, CONTINUATION_TAGS) ||
+      startsOtherValue(after, source))
   );
 }
 
@@ -99,12 +119,23 @@ function hasFurtherPayment({ after }) {
   );
 }
 
+/** Matches the name in "Amount due on your Acme Bank card". */
+function isAccountName(label, index, source) {
+  return (
+    !isCommonWord(label[index], source) &&
+    includesTag(label.slice(index), 'account', 'card')
+  );
+}
+
 /** The amount in "Total includes a fee of £4" belongs to the inclusion, as its fillers show. */
 function isPlainSentence({ context, keyword, between }, source) {
   const label = dropInclusions(between);
   return (
     hasPlainPrefix([...context, keyword], source) &&
-    !label.some(isUnknownWord) &&
+    label.every(
+      (term, index) =>
+        !isUnknownWord(term) || isAccountName(label, index, source),
+    ) &&
     !includesTag(between.slice(label.length), 'filler')
   );
 }
@@ -120,7 +151,8 @@ export function statesAmount(field, page) {
   }
   return (
     dropInclusions(field.between).every(isLabelTerm) &&
-    isPlainSuffix(field) &&
+    !OPERATOR.test(value.gap) &&
+    isPlainSuffix(field, page.source) &&
     !hasFurtherPayment(field) &&
     !isQuestionEnd(page.source, getLast([value, ...after]).end) &&
     (valueLine !== line || isPlainSentence(field, page.source))
