@@ -207,6 +207,8 @@ export const de = {
       betroffene, Stelle, Stellen, linke, rechte, Ohr, Nasenloch, regelmäßig, zur gleichen Zeit,
       vorzugsweise, subkutan, unter die Haut, unter die Zunge, dauerhaft, Dauertherapie, Schluck,
       ein Glas, Hautstellen, betroffenen, kauen, trinken, ist, beträgt, empfohlene, übliche, gut,
-      sanft, etwa, Lösung, Pulver, Inhalt, langsam, schütteln, äußerlich, äußerlichen, Anwendung`,
+      sanft, etwa, Lösung, Pulver, Inhalt, langsam, schütteln, äußerlich, äußerlichen, Anwendung,
+      soll, sollen, sollte, wird, werden, verzehren, spülen, gurgeln, sprühen, einmassieren,
+      aufgelöst, verdünnt`,
   },
 };

@@ -307,6 +307,8 @@ export const en = {
       under the skin, be used, you, recommended, usual, acid, hydrochloride, sodium, potassium,
       calcium, sulfate, sulphate, well, clean, dry, warm, cold, carefully, directly, about,
       approximately, liquid, powder, solution, contents, thin, film, layer, external, externally,
-      ophthalmic, otic, rectal, vaginal`,
+      ophthalmic, otic, rectal, vaginal, generously, all over, body, lower, upper, spit, spit out,
+      stirred, diluted, crushed, heaped, level, lightly, evenly, locally, deeply, suggested use,
+      recommended use, as a dietary supplement, as a food supplement, instructions, frequency`,
   },
 };

@@ -217,6 +217,7 @@ export const es = {
       efervescente, subcutánea, tópica, consecutivos, de forma continua, un vaso, un poco, chupar,
       beber, tragar, usted, recomendada, habitual, bien, suavemente, limpia, seca,
       aproximadamente, solución, polvo, contenido, lentamente, agitar, agítese, uso, externo,
-      tópico`,
+      tópico, se recomienda, disuelto, disuelta, diluido, diluidas, enjuagar, frotar, sublingual,
+      uniformemente`,
   },
 };

@@ -200,6 +200,7 @@ export const fr = {
       sublinguale, transdermique, narine, lésions, visage, les deux yeux, couche fine,
       au long cours, un verre, un grand verre, un peu, avaler, sucer, boire, diluer, vous, devez,
       est, recommandée, usuelle, bien, doucement, propre, sèche, environ, poudre, contenu,
-      lentement, agiter, usage, externe`,
+      lentement, agiter, usage, externe, faire, il faut, utiliser, masser, rincer, dilué, diluées,
+      introduire, locale`,
   },
 };

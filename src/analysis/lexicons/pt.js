@@ -196,6 +196,7 @@ export const pt = {
       preferencialmente, de preferência, seguidos, VO, revestido, revestidos, mastigável,
       efervescente, subcutânea, tópico, consecutivos, um copo, um pouco, chupar, beber, engolir,
       diluir, você, recomendada, habitual, bem, suavemente, limpa, seca, aproximadamente, solução,
-      pó, conteúdo, lentamente, agitar, agite, externo`,
+      pó, conteúdo, lentamente, agitar, agite, externo, recomenda-se, dissolvido, diluído,
+      diluídas, bochechar, massagear, passar, local, afetado`,
   },
 };

@@ -2,6 +2,7 @@
  * A word that no lexicon lists may turn directions into a report, an example or an exception. It is
  * harmless only in a position that the grammar explains: a heading, a product, a purpose or a site.
  */
+import { getLast } from '../../collections';
 import {
   hasAnyTag,
   hasTag,
@@ -9,6 +10,7 @@ import {
   isCommonWord,
   isUnknownWord,
 } from '../parsing/terms';
+import { splitClauses } from '../parsing/tokens';
 import { DETAIL_TAGS, SCHEDULE_TAGS } from './doseTags';
 
 const MAX_PHRASE_WORD_COUNT = 4;
@@ -43,8 +45,11 @@ function hasHeading(terms, source) {
 
 /** Returns the "for" of "for nerve pain" or the "to" of "to the lower back". */
 function findIntroducer(terms, index) {
-  return terms
-    .slice(Math.max(0, index - MAX_PHRASE_WORD_COUNT), index)
+  const phrase = terms.slice(
+    Math.max(0, index - MAX_PHRASE_WORD_COUNT),
+    index + 1,
+  );
+  return getLast(splitClauses(phrase))
     .filter(
       term =>
         !isUnknownWord(term) &&
