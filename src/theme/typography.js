@@ -9,7 +9,7 @@ const TEXT_VARIANTS = {
   headline: { fontSize: 32, fontWeight: '800' },
   title: { fontSize: 26, fontWeight: '800' },
   reading: { fontSize: 24, fontWeight: '400' },
-  button: { fontSize: 22, fontWeight: '700' },
+  button: { fontSize: 22, fontWeight: '700', maxFontSize: 36 },
   body: { fontSize: 20, fontWeight: '400' },
   bodyStrong: { fontSize: 20, fontWeight: '700' },
   secondary: { fontSize: 18, fontWeight: '400' },
@@ -53,7 +53,7 @@ export function getTextStyle(variant, lang, scale = 1) {
 }
 
 /**
- * The largest system font scale that a variant follows. Headings and the captions in toolbars grow
+ * The largest system font scale that a variant follows. Titles and the captions in toolbars grow
  * less than body text, as the phone's own do, so that their words still fit.
  */
 export function getMaxFontScale(variant) {

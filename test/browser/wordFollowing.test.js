@@ -90,3 +90,30 @@ test('Replay brings the first word back into view after the user has scrolled aw
     isInView: true,
   });
 });
+
+describe('while paused far into a long text, the word stays in view', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openText(createLongText(280), 1.25);
+    await skipSentences(app, 60);
+    await app.getControl('reading.pause').click();
+    await app.callHost('advanceClock', 10000);
+  });
+
+  test('when the text grows to 400%', async () => {
+    const slider = app.getControl('settings.textSize', 'slider');
+    const { width, height } = await slider.boundingBox();
+
+    await slider.click({ position: { x: width - 2, y: height / 2 } });
+    await app.waitUntilIdle();
+
+    expect((await app.callHost('getSpokenWord')).isInView).toBe(true);
+  });
+
+  test('when the phone is rotated', async () => {
+    await app.resizeWindow('landscape');
+
+    expect((await app.callHost('getSpokenWord')).isInView).toBe(true);
+  });
+});

@@ -107,8 +107,10 @@ const buildStyles = theme =>
     countryButton: {
       ...getFieldStyle(theme),
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
       gap: SPACING.sm,
     },
-    countryName: { flex: 1 },
+    countryName: { flexGrow: 1, maxWidth: '100%' },
   });

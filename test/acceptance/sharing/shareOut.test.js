@@ -38,6 +38,15 @@ test('Share text hands over the text and closes the panel', async () => {
   expect(queryHeading('Share this paper')).toBeNull();
 });
 
+test('Share text puts the warning before the text of a cut-off paper', async () => {
+  const phone = await openSharePanel({ cutOffEdges: ['right'] });
+  await pressButtons('Share text');
+
+  expect(phone.shareSheet.sharedTexts).toEqual([
+    'The right side of the paper may be missing.\n\nThe clinic opens at nine.',
+  ]);
+});
+
 test('a press beside the panel closes it', async () => {
   await openSharePanel();
   // The scrim has no role, since it is hidden from screen readers.
