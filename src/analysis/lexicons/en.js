@@ -93,7 +93,7 @@ export const en = {
     deduction: `
       paid, payments, received, less, deposit, advance, discount, disc, rebate, coupon, voucher,
       subsidy, insurance payment, has been paid, payment received with thanks,
-      received with thanks, paid by cheque, paid by check`,
+      received with thanks, paid by cheque, paid by check, was paid`,
     rounding: `rounding, round off, rounded off, round, rnd, adj, adjustment`,
     tender: `cash, tendered, tender, collected, do not pay cash, do not pay in cash`,
     card: `card, credit card, debit card, Visa, Mastercard, Amex, debit`,
@@ -111,7 +111,7 @@ export const en = {
     closedStatus: `
       paid, has been paid, settled, cancelled, canceled, has been cancelled, has been canceled,
       void, voided, refunded, waived, written off, superseded, payment received with thanks,
-      received with thanks, paid by cheque, paid by check, quotation`,
+      received with thanks, paid by cheque, paid by check, quotation, was paid, was cancelled`,
     noPaymentNotice: `
       not a bill, not an invoice, not a request for payment, do not pay, don't pay,
       do not send payment, no need to pay, for information only, pro forma`,
@@ -134,7 +134,7 @@ export const en = {
     otherDate: `
       as of, as on, as at, issued, dated, disconnection date, reading, service due, inspection,
       was, service is due, delivery, not, paid, received, offer, win, prize, valid, has been paid,
-      date paid, paid date, cancel`,
+      date paid, paid date, cancel, was paid`,
     customerNumber: `
       CA no, CA number, K no, BP no, customer account, consumer account, contract account,
       your account number, your account no, billing account`,
@@ -153,8 +153,8 @@ export const en = {
       date, only, please, nil, none, zero, you, will, today, currently, immediately, comes to,
       amounts to, stands at, you need, you have, note that, remind you that, a reminder that,
       our records show, thank you, thanks, kindly, ready, generated, has been generated, must,
-      should, quote, quoting, billing, ending, ending in`,
-    connective: `within, using, via, online, which, so`,
+      should, quote, quoting, billing, ending, ending in, in figures`,
+    connective: `within, using, via, online, which, so, net 7, net 14, net 15, net 30, net 60`,
   },
   medicine: {
     form: `

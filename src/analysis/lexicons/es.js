@@ -75,7 +75,7 @@ export const es = {
     paidNotice: `factura pagada, estado pagado, estado pagada`,
     closedStatus: `
       pagado, pagada, cobrado, cobrada, cancelado, cancelada, anulado, anulada, ha sido pagada,
-      ha sido anulada, presupuesto, cotización`,
+      ha sido anulada, presupuesto, cotización, fue pagada, fue anulada`,
     noPaymentNotice: `no es una factura, no es un recibo, no pagar, no pague, solo informativo`,
     bankStatement: `
       extracto bancario, extracto de cuenta, cuenta de ahorro, cuenta de ahorros, retiros, nómina`,

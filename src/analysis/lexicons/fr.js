@@ -96,7 +96,7 @@ export const fr = {
     filler: `
       de, du, le, la, votre, est, en, facture, à, d', l', date d', s'élève à, sera, ce, cette,
       vous, il vous, nous vous informons que, nous vous rappelons que, merci, veuillez,
-      est disponible, doit être, d'un, restant, pour`,
+      est disponible, doit être, d'un, restant, pour, au`,
     connective: `sous, par, qui`,
   },
   medicine: {

@@ -40,7 +40,7 @@ export const id = {
     rate: `per bulan, per tahun`,
     otherPeriod: `sebelumnya, lalu, berikutnya, tunggakan`,
     tax: `pajak, PPN, PPJ, PBJT, PB1`,
-    including: `termasuk, setelah pajak, setelah diskon`,
+    including: `termasuk, setelah pajak, setelah diskon, sudah termasuk`,
     deduction: `
       dibayar, diterima, uang muka, DP, diskon, potongan, subsidi, sudah dibayar, telah dibayar`,
     rounding: `pembulatan`,

@@ -95,7 +95,7 @@ export const pt = {
     filler: `
       de, do, da, o, a, é, sua, seu, para, data, fatura, líquido, mês, será, este, esta, deste,
       desta, hoje, ficou em, informamos que, lembramos que, obrigado, por favor,
-      já está disponível, deve, um`,
+      já está disponível, deve, um, nota fiscal, fiscal`,
     connective: `dentro de, via, que, pelo`,
   },
   medicine: {

@@ -61,3 +61,7 @@ test('keeps the amount due beside a sentence about another amount', () => {
 test('accepts an unknown word in the label of a table cell', () => {
   expect(getTotal([['Takeaway total', '£61.00']])).toBe('61.00');
 });
+
+test('omits the amount of an unknown subject in a table cell', () => {
+  expect(getTotal([['Loan amount', '£6,100.00']])).toBeNull();
+});

@@ -12,7 +12,12 @@ import {
   isCommonWord,
   isUnknownWord,
 } from '../parsing/terms';
-import { isQuestionEnd, NO_TAGS, startsInLowerCase } from '../parsing/tokens';
+import {
+  CLAUSE_BREAK,
+  isQuestionEnd,
+  NO_TAGS,
+  startsInLowerCase,
+} from '../parsing/tokens';
 
 export const TOTAL_KEYWORD_TAGS = [
   'amountDue',
@@ -24,7 +29,14 @@ export const TOTAL_KEYWORD_TAGS = [
 ];
 
 const DATE_TAGS = ['date', 'monthName', 'weekday', 'shortWeekday'];
-const DATE_PREPOSITION_TAGS = ['deadline', 'onDate', 'otherDate', 'numberLink'];
+const PREPOSITION_TAGS = ['deadline', 'onDate', 'otherDate', 'numberLink'];
+const PREPOSITION_OBJECT_TAGS = [
+  ...DATE_TAGS,
+  'dueDate',
+  'account',
+  'card',
+  'debitVerb',
+];
 const LABEL_TAGS = [
   ...TOTAL_KEYWORD_TAGS,
   ...DATE_TAGS,
@@ -70,14 +82,8 @@ function isLabelTerm(term, index, terms) {
   if (hasAnyTag(term, LABEL_TAGS)) {
     return true;
   }
-  if (hasAnyTag(term, DATE_PREPOSITION_TAGS)) {
-    return includesTag(
-      terms.slice(index + 1),
-      'account',
-      'card',
-      'dueDate',
-      ...DATE_TAGS,
-    );
+  if (hasAnyTag(term, PREPOSITION_TAGS)) {
+    return includesTag(terms.slice(index + 1), ...PREPOSITION_OBJECT_TAGS);
   }
   // A count or a reference ends its phrase. In "2% of £500" the number is a factor.
   if (hasAnyTag(term, NUMBER_TAGS)) {
@@ -128,15 +134,25 @@ function isAccountName(label, index, source) {
 }
 
 /** The amount in "Total includes a fee of £4" belongs to the inclusion, as its fillers show. */
-function isPlainSentence({ context, keyword, between }, source) {
+function isPlainSentence({ context, keyword, between, value }, source) {
   const label = dropInclusions(between);
   return (
+    !CLAUSE_BREAK.test(value.gap) &&
     hasPlainPrefix([...context, keyword], source) &&
     label.every(
       (term, index) =>
         !isUnknownWord(term) || isAccountName(label, index, source),
     ) &&
     !includesTag(between.slice(label.length), 'filler')
+  );
+}
+
+/** An unknown word leaves "Takeaway total" a total, but it is the subject of "Loan amount". */
+function isPlainCell({ before, keyword, between }) {
+  const label = [...before, keyword, ...dropInclusions(between)];
+  return (
+    !label.some(isUnknownWord) ||
+    includesTag(label, 'amountDue', 'debt', 'grandTotal', 'total')
   );
 }
 
@@ -155,6 +171,8 @@ export function statesAmount(field, page) {
     isPlainSuffix(field, page.source) &&
     !hasFurtherPayment(field) &&
     !isQuestionEnd(page.source, getLast([value, ...after]).end) &&
-    (valueLine !== line || isPlainSentence(field, page.source))
+    (valueLine === line
+      ? isPlainSentence(field, page.source)
+      : isPlainCell(field))
   );
 }
