@@ -176,7 +176,7 @@ export const de = {
       morgen, tagsüber, weniger, gestern, Beispiel`,
     start: `beginnen, Beginn, anfangen, starten`,
     dateBound: `bis, bis zum, ab, ab dem, vom`,
-    only: `nur, ausschließlich`,
+    only: `nur, ausschließlich, erst`,
     negation: `nicht, nie, niemals, kein, keine, keinesfalls, vermeiden`,
     stop: `absetzen, abgesetzt, beenden, pausieren, pausiert`,
     optional: `kann, können`,

@@ -215,9 +215,9 @@ export const es = {
       capa fina, piel, ambos, derecho, izquierdo, fosa nasal, debajo de la lengua,
       preferentemente, preferiblemente, seguidos, VO, recubierto, recubiertos, masticable,
       efervescente, subcutánea, tópica, consecutivos, de forma continua, un vaso, un poco, chupar,
-      beber, tragar, usted, recomendada, habitual, bien, suavemente, limpia, seca,
-      aproximadamente, solución, polvo, contenido, lentamente, agitar, agítese, uso, externo,
-      tópico, se recomienda, disuelto, disuelta, diluido, diluidas, enjuagar, frotar, sublingual,
-      uniformemente`,
+      beber, tragar, usted, recomendada, habitual, bien, suavemente, aproximadamente, solución,
+      polvo, contenido, lentamente, agitar, agítese, uso, externo, tópico, se recomienda,
+      disuelto, disuelta, diluido, diluidas, enjuagar, frotar, sublingual, uniformemente,
+      piel limpia, piel limpia y seca`,
   },
 };

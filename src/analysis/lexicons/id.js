@@ -157,7 +157,7 @@ export const id = {
       obat, ini, harus, dewasa, air, putih, mata, telinga, kanan, kiri, habiskan, dihabiskan,
       sampai habis, hingga habis, kocok dahulu, sebelum dipakai, sesuai petunjuk, secara teratur,
       rutin, tipis, kulit, ditelan, utuh, segelas, Anda, secukupnya, yang, bagian, hangat,
-      dianjurkan, kocok, dikocok, luar, pemakaian, dulu, sebelum diminum, sebelum digunakan,
-      dilarutkan, dihisap, disemprotkan, dipakai, dikonsumsi`,
+      dianjurkan, kocok, dikocok, luar, pemakaian, sebelum diminum, sebelum digunakan, dilarutkan,
+      dihisap, disemprotkan, dipakai, dikonsumsi, kocok dulu`,
   },
 };

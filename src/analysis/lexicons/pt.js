@@ -195,8 +195,8 @@ export const pt = {
       inteira, bastante, camada fina, pele, área afetada, ambos, direito, esquerdo,
       preferencialmente, de preferência, seguidos, VO, revestido, revestidos, mastigável,
       efervescente, subcutânea, tópico, consecutivos, um copo, um pouco, chupar, beber, engolir,
-      diluir, você, recomendada, habitual, bem, suavemente, limpa, seca, aproximadamente, solução,
-      pó, conteúdo, lentamente, agitar, agite, externo, recomenda-se, dissolvido, diluído,
-      diluídas, bochechar, massagear, passar, local, afetado`,
+      diluir, você, recomendada, habitual, bem, suavemente, aproximadamente, solução, pó,
+      conteúdo, lentamente, agitar, agite, externo, recomenda-se, dissolvido, diluído, diluídas,
+      bochechar, massagear, passar, local, afetado, pele limpa, pele limpa e seca`,
   },
 };

@@ -22,6 +22,7 @@ test.each([
   ['a heading', 'en', 'How to use: 1 tablet twice a day'],
   ['a product', 'en', 'Folic acid 5 mg 1 tablet twice a day'],
   ['an addressee', 'en', 'Dad, take 1 tablet twice a day'],
+  ['an object', 'en', 'Apply emollient twice a day'],
   ['a site', 'en', 'Apply on the elbow twice a day'],
   ['a site before a postposition', 'hi', 'घुटने पर दिन में 2 बार लगाएँ'],
 ])('keeps the count beside %s', (_, lang, text) => {

@@ -149,7 +149,7 @@ function mayLimitSchedule(terms) {
   return (
     (startsWithQualifier ||
       hasUnknownLimit(terms) ||
-      includesTag(terms, 'start', 'course', 'duration')) &&
+      includesTag(terms, 'start', 'course', 'duration', 'day')) &&
     !includesTag(terms, 'aside', 'expiry', 'packLabel')
   );
 }

@@ -1,6 +1,7 @@
 /**
  * A word that no lexicon lists may turn directions into a report, an example or an exception. It is
- * harmless only in a position that the grammar explains: a heading, a product, a purpose or a site.
+ * harmless only in a position that the grammar explains: a heading, a product, a purpose or a
+ * complement of the verb.
  */
 import { getLast } from '../../collections';
 import {
@@ -66,14 +67,21 @@ function isPurpose(terms, index) {
   );
 }
 
-/** Matches a site, a drink or a unit: "on the elbow", "घाव पर", "with tea", "1 gummy". */
+/** Matches "on the elbow", "घाव पर", "with tea", "1 gummy" and "apply emollient twice daily". */
 function isComplement(terms, index) {
+  const next = terms[index + 1];
+  const isObject =
+    isUnknownWord(terms[index]) &&
+    hasTag(terms[index - 1], 'verb') &&
+    hasAnyTag(next, ['frequency', 'dose', 'preposition']);
   return (
+    isObject ||
     hasAnyTag(findIntroducer(terms, index), [
       'preposition',
       'with',
       'number',
-    ]) || hasTag(terms[index + 1], 'postposition')
+    ]) ||
+    hasTag(next, 'postposition')
   );
 }
 
