@@ -37,6 +37,7 @@ test.each([
   'If already paid, ignore this notice.',
   'NOT PAID',
   'Date paid',
+  'Paid on ________',
   'Paid €0.00',
   'Do not pay cash to our staff.',
   'Cancelled visits are charged.',

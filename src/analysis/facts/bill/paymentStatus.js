@@ -1,3 +1,4 @@
+import { getLast } from '../../collections';
 import { isMoney } from '../parsing/amounts';
 import { findFields } from '../parsing/fields';
 import { hasAnyTag, hasTag, includesTag } from '../parsing/terms';
@@ -34,8 +35,10 @@ export function isClosed(page) {
         terms => terms.includes(keyword),
       );
       const isColumnHeading = page.rows[rowIndex].length > 2;
+      const isBlankField = hasAnyTag(getLast(clause), ['onDate', 'deadline']);
       return (
         !value &&
+        !isBlankField &&
         !isColumnHeading &&
         !startsInLowerCase(page.source[clause[0].start]) &&
         clause.every(term => hasAnyTag(term, STATUS_DETAIL_TAGS))
