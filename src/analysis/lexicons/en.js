@@ -273,7 +273,7 @@ export const en = {
     or: `or`,
     rangeWord: `to`,
     article: `a, an, the, your, each, every, main, next`,
-    preposition: `on, at, in, into, of, to, by, via, onto`,
+    preposition: `on, at, in, into, of, to, by, via, onto, using`,
     divided: `in, divided into, divided in, split into`,
     doseUnit: `
       spoon, spoons, spoonful, spoonfuls, spoonsful, teaspoon, teaspoons, teaspoonful, tsp,

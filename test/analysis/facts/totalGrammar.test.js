@@ -62,6 +62,13 @@ test('accepts an unknown word in the label of a table cell', () => {
   expect(getTotal([['Takeaway total', '£61.00']])).toBe('61.00');
 });
 
+test.each(['Takeaway Total £61.00', 'Total for parking: £61.00'])(
+  'accepts one unknown word in the form field %j',
+  text => {
+    expect(getTotal(text)).toBe('61.00');
+  },
+);
+
 test('omits the amount of an unknown subject in a table cell', () => {
   expect(getTotal([['Loan amount', '£6,100.00']])).toBeNull();
 });

@@ -19,14 +19,8 @@ import {
   startsInLowerCase,
 } from '../parsing/tokens';
 
-export const TOTAL_KEYWORD_TAGS = [
-  'amountDue',
-  'debt',
-  'grandTotal',
-  'total',
-  'balance',
-  'amountWord',
-];
+const TOTAL_TAGS = ['amountDue', 'debt', 'grandTotal', 'total'];
+export const TOTAL_KEYWORD_TAGS = [...TOTAL_TAGS, 'balance', 'amountWord'];
 
 const DATE_TAGS = ['date', 'monthName', 'weekday', 'shortWeekday'];
 const PREPOSITION_TAGS = ['deadline', 'onDate', 'otherDate', 'numberLink'];
@@ -78,16 +72,15 @@ export function dropInclusions(terms) {
 
 /** A preposition needs its object: "due by 3 May", but not "due up by £12". */
 function isLabelTerm(term, index, terms) {
-  const next = terms[index + 1];
   if (hasAnyTag(term, LABEL_TAGS)) {
     return true;
   }
   if (hasAnyTag(term, PREPOSITION_TAGS)) {
     return includesTag(terms.slice(index + 1), ...PREPOSITION_OBJECT_TAGS);
   }
-  // A count or a reference ends its phrase. In "2% of £500" the number is a factor.
+  // A quantity must end the label, as in "Total (3 items)". In "2% of £500" it is a factor.
   if (hasAnyTag(term, NUMBER_TAGS)) {
-    return !hasTag(term, 'quantity') || next === undefined;
+    return !hasTag(term, 'quantity') || index === terms.length - 1;
   }
   return term.tags === NO_TAGS && term.text !== MULTIPLICATION_SIGN;
 }
@@ -147,32 +140,40 @@ function isPlainSentence({ context, keyword, between, value }, source) {
   );
 }
 
-/** An unknown word leaves "Takeaway total" a total, but it is the subject of "Loan amount". */
-function isPlainCell({ before, keyword, between }) {
-  const label = [...before, keyword, ...dropInclusions(between)];
-  return (
-    !label.some(isUnknownWord) ||
-    includesTag(label, 'amountDue', 'debt', 'grandTotal', 'total')
-  );
+/** Matches a table cell, "Total for parking: £5" and "Takeaway Total £5", but not "Total rose £5". */
+function isFormField({ line, valueLine, value, after }, label, source) {
+  if (valueLine !== line) {
+    return true;
+  }
+  const unknownWords = label.filter(isUnknownWord);
+  if (after.length > 0 || unknownWords.length !== 1) {
+    return false;
+  }
+  const isTitle =
+    !isCommonWord(unknownWords[0], source) && !includesTag(label, 'filler');
+  return isTitle || value.gap.includes(':');
 }
 
 /**
- * Whether `field` says that its value is the amount that its keyword names. Unknown words may
- * extend a label that a table cell sets apart from its value, but not one in running text.
+ * Whether `field` says that its value is the amount that its keyword names. In a form, an unknown
+ * word leaves "Takeaway total" a total, but it is the subject of "Loan amount".
  */
-export function statesAmount(field, page) {
-  const { value, after, line, valueLine } = field;
+export function statesAmount(field, { source }) {
+  const { before, keyword, value, after } = field;
   if (!value) {
     return false;
   }
+  const between = dropInclusions(field.between);
+  const label = [...before, keyword, ...between];
+  const isPlainLabel = isFormField(field, label, source)
+    ? !label.some(isUnknownWord) || includesTag(label, ...TOTAL_TAGS)
+    : isPlainSentence(field, source);
   return (
-    dropInclusions(field.between).every(isLabelTerm) &&
+    isPlainLabel &&
+    between.every(isLabelTerm) &&
     !OPERATOR.test(value.gap) &&
-    isPlainSuffix(field, page.source) &&
+    isPlainSuffix(field, source) &&
     !hasFurtherPayment(field) &&
-    !isQuestionEnd(page.source, getLast([value, ...after]).end) &&
-    (valueLine === line
-      ? isPlainSentence(field, page.source)
-      : isPlainCell(field))
+    !isQuestionEnd(source, getLast([value, ...after]).end)
   );
 }
