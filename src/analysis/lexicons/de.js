@@ -46,7 +46,7 @@ export const de = {
     amountWord: `Betrag, brutto`,
     billSubject: `
       aktuell, aktuelle, aktueller, Monat, Zeitraum, Strom, Wasser, Telefon, Mobilfunk, Miete,
-      Beitrag, Bestellung, Versicherung`,
+      Beitrag, Bestellung, Versicherung, Forderung, Forderungen`,
     subtotal: `Zwischensumme`,
     notTotal: `
       Übertrag, netto, Nettobetrag, ohne, exkl, zzgl, Mindestbetrag, Verbrauch, Menge, Anzahl,
@@ -209,6 +209,6 @@ export const de = {
       ein Glas, Hautstellen, betroffenen, kauen, trinken, ist, beträgt, empfohlene, übliche, gut,
       sanft, etwa, Lösung, Pulver, Inhalt, langsam, schütteln, äußerlich, äußerlichen, Anwendung,
       soll, sollen, sollte, wird, werden, verzehren, spülen, gurgeln, sprühen, einmassieren,
-      aufgelöst, verdünnt`,
+      aufgelöst, verdünnt, zusammen`,
   },
 };

@@ -79,7 +79,7 @@ export const en = {
       excl, excluding, exclusive, ex, qty, quantity, number of, usage, consumption, used, weight,
       hours, saving, savings, saved, limit, available, instalment, installment, enclosed,
       estimated, estimate, interest, fee, fees, tip, taxable, insured, assured, credits, debits,
-      year to date, YTD, credit, not, average, typical, example`,
+      year to date, YTD, credit, not, average, typical, example, maximum`,
     rate: `per month, a month, per week, per year, a year, per annum, per unit`,
     otherPeriod: `
       previous, prev, prior, last, next, past due, overdue, arrears, brought forward, forward, b/f,
@@ -310,6 +310,6 @@ export const en = {
       otic, rectal, vaginal, generously, all over, body, lower, upper, spit, spit out, stirred,
       diluted, crushed, heaped, level, lightly, evenly, locally, deeply, suggested use,
       recommended use, as a dietary supplement, as a food supplement, instructions, frequency,
-      clean skin, dry skin, clean dry skin`,
+      clean skin, dry skin, clean dry skin, together, thoroughly, regular`,
   },
 };

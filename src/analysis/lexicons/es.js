@@ -83,7 +83,7 @@ export const es = {
       vencimiento, vence, vto, venc, fecha límite, límite de pago, fecha de cargo, fecha cargo,
       fecha de cobro, fecha prevista de cargo, fecha prevista de cobro, fecha de adeudo,
       fecha máxima de pago, pago oportuno, último día de pago, pagar antes de, páguese antes de,
-      pague hasta`,
+      pague hasta, 1er vencimiento, primer vencimiento, 1er vto`,
     paymentTerms: `condiciones de pago, plazo de pago`,
     payVerb: `pagar, pague, pago, abonar, abone, ingrese, fecha de pago`,
     debitVerb: `
@@ -218,6 +218,6 @@ export const es = {
       beber, tragar, usted, recomendada, habitual, bien, suavemente, aproximadamente, solución,
       polvo, contenido, lentamente, agitar, agítese, uso, externo, tópico, se recomienda,
       disuelto, disuelta, diluido, diluidas, enjuagar, frotar, sublingual, uniformemente,
-      piel limpia, piel limpia y seca`,
+      piel limpia, piel limpia y seca, juntos, juntas`,
   },
 };

@@ -201,6 +201,6 @@ export const fr = {
       au long cours, un verre, un grand verre, un peu, avaler, sucer, boire, diluer, vous, devez,
       est, recommandée, usuelle, bien, doucement, propre, sèche, environ, poudre, contenu,
       lentement, agiter, usage, externe, faire, il faut, utiliser, masser, rincer, dilué, diluées,
-      introduire, locale`,
+      introduire, locale, ensemble`,
   },
 };

@@ -197,6 +197,6 @@ export const pt = {
       efervescente, subcutânea, tópico, consecutivos, um copo, um pouco, chupar, beber, engolir,
       diluir, você, recomendada, habitual, bem, suavemente, aproximadamente, solução, pó,
       conteúdo, lentamente, agitar, agite, externo, recomenda-se, dissolvido, diluído, diluídas,
-      bochechar, massagear, passar, local, afetado, pele limpa, pele limpa e seca`,
+      bochechar, massagear, passar, local, afetado, pele limpa, pele limpa e seca, juntos, juntas`,
   },
 };
