@@ -46,7 +46,8 @@ export const CountrySheet = ({ selectedRegion, onSelect, onClose }) => {
         )}
         keyExtractor={country => country.region}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <TextField
             label={t('contacts.findCountry')}
@@ -77,5 +78,7 @@ export const CountrySheet = ({ selectedRegion, onSelect, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, padding: SPACING.xs },
+  // The content's padding keeps the field's focus outline from being clipped.
+  list: { marginHorizontal: -SPACING.xs },
+  content: { gap: SPACING.md, padding: SPACING.xs },
 });
