@@ -63,7 +63,8 @@ export const en = {
       excl, excluding, exclusive, ex, qty, quantity, number of, usage, consumption, used, weight,
       hours, saving, savings, saved, limit, available, instalment, installment, enclosed,
       estimated, estimate, interest, fee, fees, tip, taxable, insured, assured, credits, debits,
-      year to date, YTD, credit, not, average, typical, example, maximum`,
+      year to date, YTD, credit, not, average, typical, example, maximum, cashback, reward,
+      rewards, earned, overcharged, increase, decrease`,
     rate: `per month, a month, per week, per year, a year, per annum, per unit`,
     otherPeriod: `
       previous, prev, prior, last, next, past due, overdue, arrears, brought forward, forward, b/f,
@@ -240,7 +241,7 @@ export const en = {
     negation: `not, don't, never, avoid, no food`,
     stop: `
       stop, stopped, discontinue, discontinued, cancelled, canceled, withhold, on hold, no longer,
-      do not start`,
+      do not start, took`,
     optional: `may, can`,
     verb: `
       take, taken, taking, give, given, use, apply, applied, inhale, instil, instill, insert,

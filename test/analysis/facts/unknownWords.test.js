@@ -3,6 +3,8 @@ import { extractMedicineFacts } from './papers';
 test.each([
   ['en', 'He used to take 1 tablet twice daily after food for 5 days'],
   ['en', 'He took 250 mg twice daily after food for 5 days'],
+  ['en', 'Took 250 mg twice daily after food for 5 days'],
+  ['en', 'Clean the inhaler twice a day'],
   ['es', 'Tomaba 1 cápsula 2 veces al día con las comidas'],
   ['pt', 'Ele tomava 1 cápsula 2 vezes ao dia por 5 dias'],
   ['fr', 'Il prenait 1 gélule 2 fois par jour pendant 5 jours'],

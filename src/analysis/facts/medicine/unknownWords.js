@@ -36,8 +36,10 @@ function hasHeading(terms, source) {
     return isName(prefix) || includesTag(terms, 'verb', 'dose', 'measure');
   }
   if (productIndex !== -1) {
+    // After an article, the product is the object of a sentence: "Clean the inhaler".
+    const isObject = hasTag(prefix[productIndex - 1], 'article');
     return (
-      isName(prefix.slice(0, productIndex)) ||
+      (!isObject && isName(prefix.slice(0, productIndex))) ||
       hasAnyTag(terms[index], ['verb', 'dose'])
     );
   }
