@@ -2,6 +2,7 @@ import { memo, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TEXT_SCALE_RANGE } from '../../constants/limits';
+import { useObservable } from '../../hooks/useObservable';
 import { useSetting } from '../../hooks/useSetting';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { SPACING } from '../../theme/metrics';
@@ -47,6 +48,10 @@ export const ReadingList = ({
 }) => {
   const textScale = useSetting('textScale');
   const updateSettings = useUpdateSettings();
+  const pinnedRowCount = useObservable(
+    wordFollower.pinnedRows,
+    state => state.rowCount,
+  );
   const pinchStartScaleRef = useRef(textScale);
 
   useEffect(() => wordFollower.followRows(script.rows), [script, wordFollower]);
@@ -93,6 +98,7 @@ export const ReadingList = ({
               testID="reading-list"
               data={script.rows}
               renderItem={renderRow}
+              initialNumToRender={pinnedRowCount}
               windowSize={5}
               removeClippedSubviews={false}
               contentContainerStyle={styles.content}

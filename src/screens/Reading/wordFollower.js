@@ -1,7 +1,9 @@
 import { createRef } from 'react';
 import { getHighlightRange } from '../../services/reading/passages';
+import { createObservable } from '../../utils/observable';
 import { measureSpokenLine } from './measureSpokenLine';
 
+const MIN_PINNED_ROW_COUNT = 10;
 const USER_SCROLL_YIELD_MS = 4000;
 // Scroll events within this time of a requested scroll are its animation, not the user.
 const SCROLL_ANIMATION_MS = 1000;
@@ -14,6 +16,8 @@ const TARGET_LINE_POSITION = 0.2;
 /** Scrolls the list to keep the spoken word in view, and yields while the user scrolls. */
 export function createWordFollower({ playback, isMotionReduced }) {
   const listRef = createRef();
+  // The list keeps its first `rowCount` rows mounted wherever it is scrolled.
+  const pinnedRows = createObservable({ rowCount: MIN_PINNED_ROW_COUNT });
   /** @type {Map<Passage, PassageView>} */
   const passageViews = new Map();
   const viewport = { offset: 0, height: 0 };
@@ -23,11 +27,6 @@ export function createWordFollower({ playback, isMotionReduced }) {
   let lastGestureAtMs = -Infinity;
   // Set from a zoom or a rotation until the user scrolls: the list lays out in several passes.
   let isAnchoredToWord = false;
-
-  function scrollToOffset(offset, animated) {
-    lastRequestedScrollAtMs = Date.now();
-    listRef.current?.scrollToOffset({ offset, animated });
-  }
 
   function revealLine(lineTop, lineHeight) {
     const isAbove = lineTop < viewport.offset;
@@ -40,7 +39,11 @@ export function createWordFollower({ playback, isMotionReduced }) {
     );
     if (viewport.height > 0 && (isAbove || isTooLow)) {
       const isNearby = Math.abs(offset - viewport.offset) < viewport.height;
-      scrollToOffset(offset, isNearby && !isMotionReduced);
+      lastRequestedScrollAtMs = Date.now();
+      listRef.current?.scrollToOffset({
+        offset,
+        animated: isNearby && !isMotionReduced,
+      });
     }
   }
 
@@ -54,15 +57,22 @@ export function createWordFollower({ playback, isMotionReduced }) {
     };
   }
 
+  // The list's cached row offsets are stale after a zoom, so it cannot scroll to an unmounted row.
+  function pinSpokenRow() {
+    const { rowIndex } = findSpokenPassage();
+    pinnedRows.setState({
+      rowCount: Math.max(MIN_PINNED_ROW_COUNT, rowIndex + 1),
+    });
+  }
+
   function revealSpokenWord() {
     const { rowIndex, view } = findSpokenPassage();
     if (rowIndex === -1 || !listRef.current) {
       return;
     }
     if (!view) {
-      // Scrolling near the row mounts it, and it then calls `followWord` itself.
-      lastRequestedScrollAtMs = Date.now();
-      listRef.current.scrollToIndex({ index: rowIndex, animated: false });
+      // Once mounted, the row calls `followWord` itself.
+      pinSpokenRow();
       return;
     }
     const state = playback.getState();
@@ -113,6 +123,7 @@ export function createWordFollower({ playback, isMotionReduced }) {
   /** Keeps the spoken word in view, also while paused, through the layout that follows. */
   function anchorToWord() {
     isAnchoredToWord = true;
+    pinSpokenRow();
     lastRequestedScrollAtMs = Date.now();
     stopYielding();
   }
@@ -142,8 +153,6 @@ export function createWordFollower({ playback, isMotionReduced }) {
     },
     onScrollBeginDrag: handleDrag,
     onScrollEndDrag: handleDrag,
-    onScrollToIndexFailed: ({ index, averageItemLength }) =>
-      scrollToOffset(index * averageItemLength, false),
     onContentSizeChange() {
       if (isAnchoredToWord) {
         revealSpokenWord();
@@ -158,6 +167,7 @@ export function createWordFollower({ playback, isMotionReduced }) {
     isGestureRecent: () => Date.now() - lastGestureAtMs < PRESS_GUARD_MS,
     listHandlers,
     listRef,
+    pinnedRows,
     recordGesture,
     registerPassage,
     stopYielding,
