@@ -47,7 +47,7 @@ function createChunk(match) {
 }
 
 /** Returns paragraphs, each an array of lines, each an array of chunks. */
-function splitParagraphs(text) {
+function listChunksByParagraph(text) {
   const paragraphs = [];
   let previousEnd = 0;
   for (const match of text.matchAll(CHUNK)) {
@@ -199,5 +199,7 @@ function splitParagraph(lines, rules) {
  */
 export function splitSentences(text, lang) {
   const rules = getSentenceRules(lang);
-  return splitParagraphs(text).flatMap(lines => splitParagraph(lines, rules));
+  return listChunksByParagraph(text).flatMap(lines =>
+    splitParagraph(lines, rules),
+  );
 }

@@ -1,4 +1,5 @@
 import { AppState, Linking } from 'react-native';
+import { createTaskQueue } from '../utils/promises';
 
 /**
  * Delivers events that native code holds until JavaScript consumes them. A share or a shortcut
@@ -14,7 +15,7 @@ export function createPendingEventSource(consumeEvent) {
   const listeners = new Set();
   // Holds an event whose last listener left while it was being consumed.
   const undeliveredEvents = [];
-  let lastConsumption = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function deliverPendingEvents() {
     // iOS opens a URL before the state leaves `background`, where speech does not start. The
@@ -22,8 +23,7 @@ export function createPendingEventSource(consumeEvent) {
     if (AppState.currentState === 'background') {
       return;
     }
-    lastConsumption = lastConsumption.then(() => consumeEvent());
-    const consumedEvent = await lastConsumption;
+    const consumedEvent = await enqueueTask(() => consumeEvent());
     if (consumedEvent !== null) {
       undeliveredEvents.push(consumedEvent);
     }

@@ -18,3 +18,8 @@ export const CONTENT_COLUMN = {
   maxWidth: 720,
   alignSelf: 'center',
 };
+
+/** The larger side inset. Used on both sides, it is correct in either layout direction. */
+export function getSideInset({ left, right }) {
+  return Math.max(left, right);
+}

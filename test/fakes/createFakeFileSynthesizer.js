@@ -1,4 +1,4 @@
-import { createCodedError } from './createCodedError';
+import { createCodedError } from '../../src/utils/errors';
 import { sleepFor } from './sleepFor';
 
 const CHUNK_DURATION_MS = 200;

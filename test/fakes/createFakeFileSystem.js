@@ -1,4 +1,4 @@
-import { createCodedError } from './createCodedError';
+import { createCodedError } from '../../src/utils/errors';
 
 const DOCUMENTS_DIRECTORY = '/documents';
 const CACHE_DIRECTORY = '/cache';

@@ -1,4 +1,4 @@
-import { createCodedError } from './createCodedError';
+import { createCodedError } from '../../src/utils/errors';
 import { createEmitter } from './createEmitter';
 import { createFakeFileSynthesizer } from './createFakeFileSynthesizer';
 

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../context/ThemeContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
+import { CONTENT_COLUMN, getSideInset, SPACING } from '../../theme/metrics';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
 /**
@@ -20,7 +20,7 @@ export const ScreenLayout = ({
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const sideInsetStyle = {
-    paddingHorizontal: Math.max(insets.left, insets.right),
+    paddingHorizontal: getSideInset(insets),
   };
   const bottomInsetStyle = {
     paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom),

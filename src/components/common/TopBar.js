@@ -5,7 +5,7 @@ import { useStyles } from '../../context/ThemeContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { ChevronLeft } from '../../theme/icons';
-import { SPACING, TARGET_SIZE } from '../../theme/metrics';
+import { getSideInset, SPACING, TARGET_SIZE } from '../../theme/metrics';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { ThemedText } from './ThemedText';
@@ -32,7 +32,7 @@ export const TopBar = ({
         styles.bar,
         {
           paddingTop: insets.top,
-          paddingHorizontal: Math.max(insets.left, insets.right),
+          paddingHorizontal: getSideInset(insets),
         },
       ]}
     >

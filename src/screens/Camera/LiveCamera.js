@@ -7,7 +7,7 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { Camera, CircleAlert } from '../../theme/icons';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { getSideInset, RADIUS, SPACING } from '../../theme/metrics';
 import { MEDIA_COLORS } from '../../theme/palettes';
 import { CameraHint } from './CameraHint';
 import { CameraMessage } from './CameraMessage';
@@ -33,7 +33,7 @@ export const LiveCamera = ({ errorMessage, onBack, ...cameraOptions }) => {
   const insetStyle = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
-    paddingHorizontal: Math.max(insets.left, insets.right),
+    paddingHorizontal: getSideInset(insets),
   };
 
   return (

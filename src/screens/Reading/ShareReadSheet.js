@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionRow } from '../../components/common/OptionRow';
@@ -14,8 +14,7 @@ import { AudioLines, FileText, HeartHandshake } from '../../theme/icons';
 import { TaskProgress } from './TaskProgress';
 
 /** The recipient cannot see the screen, so its warnings about the text go first. */
-function useTextWithWarnings(read, body) {
-  const { t } = useTranslation('translation', { lng: body.lang });
+function formatTextWithWarnings(read, body, t) {
   const isTranslation = body.lang !== read.lang;
   return [
     ...listCaptureWarnings(read).map(({ formatText }) => formatText({ t })),
@@ -35,7 +34,13 @@ export const ShareReadSheet = ({ session, body, onClose }) => {
   const startTask = useAbortableTask();
   const { read } = session.getState();
   const { lang } = body;
-  const text = useTextWithWarnings(read, body);
+  const { t: translateToBodyLang } = useTranslation('translation', {
+    lng: lang,
+  });
+  const text = useMemo(
+    () => formatTextWithWarnings(read, body, translateToBodyLang),
+    [body, read, translateToBodyLang],
+  );
   const hasVoice = useHasVoice(lang);
   const [canCreateAudio, setCanCreateAudio] = useState(false);
   const [audioFraction, setAudioFraction] = useState(null);

@@ -1,3 +1,4 @@
+import { getLast, groupRuns } from '../../analysis/collections';
 import { splitSentences } from '../../analysis/sentences';
 import { truncateText } from '../../utils/text';
 
@@ -45,20 +46,15 @@ export function splitBoundedSentences(text, lang, maxLength) {
  * @returns {{text: string, sentences: TextRange[]}[]} Ranges are relative to the chunk's text.
  */
 export function splitIntoChunks(text, lang, maxLength) {
-  const groups = [];
-  for (const sentence of splitBoundedSentences(text, lang, maxLength)) {
-    const lastGroup = groups[groups.length - 1];
-    if (lastGroup && sentence.end - lastGroup[0].start <= maxLength) {
-      lastGroup.push(sentence);
-    } else {
-      groups.push([sentence]);
-    }
-  }
+  const groups = groupRuns(
+    splitBoundedSentences(text, lang, maxLength),
+    (group, sentence) => sentence.end - group[0].start <= maxLength,
+  );
 
   return groups.map(sentences => {
     const offset = sentences[0].start;
     return {
-      text: text.slice(offset, sentences[sentences.length - 1].end),
+      text: text.slice(offset, getLast(sentences).end),
       sentences: sentences.map(({ start, end }) => ({
         start: start - offset,
         end: end - offset,

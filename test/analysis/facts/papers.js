@@ -70,3 +70,7 @@ export function extractBillFacts(paper, options) {
 export function extractMedicineFacts(paper, options) {
   return extractFacts('medicine', paper, options);
 }
+
+export function getTotal(paper, lang) {
+  return extractBillFacts(paper, { lang }).total;
+}

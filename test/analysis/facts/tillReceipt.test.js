@@ -1,8 +1,4 @@
-import { createBlurredCell, extractBillFacts } from './papers';
-
-function getTotal(paper, lang) {
-  return extractBillFacts(paper, { lang }).total;
-}
+import { createBlurredCell, getTotal } from './papers';
 
 test.each([
   ['cash and change', 'Subtotal 14.00\nCash 20.00\nChange 6.00'],

@@ -2,11 +2,8 @@ import {
   createBlurredCell,
   createCutOffCell,
   extractBillFacts,
+  getTotal,
 } from './papers';
-
-function getTotal(paper, lang) {
-  return extractBillFacts(paper, { lang }).total;
-}
 
 describe('number formats', () => {
   test.each([

@@ -1,8 +1,4 @@
-import { extractBillFacts } from './papers';
-
-function getTotal(paper, lang) {
-  return extractBillFacts(paper, { lang }).total;
-}
+import { getTotal } from './papers';
 
 test.each([
   ['a past amount', 'Amount due was £70.00'],

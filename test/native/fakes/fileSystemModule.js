@@ -1,5 +1,5 @@
 import { posix } from 'path';
-import { createCodedError } from '../../fakes/createCodedError';
+import { createCodedError } from '../../../src/utils/errors';
 import {
   EVENT_EMITTER_METHODS,
   registerNativeModule,

@@ -1,5 +1,5 @@
 import { fileURLToPath, pathToFileURL } from 'url';
-import { createCodedError } from '../../fakes/createCodedError';
+import { createCodedError } from '../../../src/utils/errors';
 import { getCheckerboardLuminance } from './checkerboard';
 import { registerNativeModule } from './registerNativeModule';
 

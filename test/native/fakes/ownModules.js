@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createCodedError } from '../../fakes/createCodedError';
+import { createCodedError } from '../../../src/utils/errors';
 import { registerNativeModule } from './registerNativeModule';
 
 /** `hasPendingLaunch`, `isPinned` and `isPinningSupported` can be assigned. */

@@ -1,5 +1,5 @@
 import { DeviceEventEmitter } from 'react-native';
-import { createCodedError } from '../../fakes/createCodedError';
+import { createCodedError } from '../../../src/utils/errors';
 import {
   EVENT_EMITTER_METHODS,
   registerNativeModule,

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'url';
-import { createCodedError } from '../../fakes/createCodedError';
+import { createCodedError } from '../../../src/utils/errors';
 import { createTextBlocks } from '../../fakes/createTextBlocks';
 import { decodeImage } from './imageModules';
 import { registerNativeModule } from './registerNativeModule';
